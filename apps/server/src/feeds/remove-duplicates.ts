@@ -1,0 +1,9 @@
+/** Keeps the first item of each key, in the original order. */
+export function removeDuplicates<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
+  const itemByKey = new Map<string, Item>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemByKey.has(key)) itemByKey.set(key, item);
+  }
+  return [...itemByKey.values()];
+}
