@@ -1,5 +1,6 @@
 import type { LeagueId } from '@freshice/api-contract';
 import type { FeedGame, FeedStanding } from './league-feed.ts';
+import { sumValues } from './sum-values.ts';
 
 interface TeamRecord {
   teamId: string;
@@ -90,8 +91,8 @@ function buildTeamRecord(teamId: string, games: FeedGame[], rules: StandingsRule
   const losses = results.filter((result) => result.goalsFor < result.goalsAgainst);
   const regulationWins = wins.filter((win) => win.endType === 'regulation').length;
   const lossesAfterRegulation = losses.filter((loss) => loss.endType !== 'regulation').length;
-  const goalsFor = results.reduce((total, result) => total + result.goalsFor, 0);
-  const goalsAgainst = results.reduce((total, result) => total + result.goalsAgainst, 0);
+  const goalsFor = sumValues(results, (result) => result.goalsFor);
+  const goalsAgainst = sumValues(results, (result) => result.goalsAgainst);
   return {
     teamId,
     gamesPlayed: results.length,
