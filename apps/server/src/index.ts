@@ -1,0 +1,12 @@
+export { AppModule, type AppOptions } from './app.module.ts';
+export { createApplication, startServer } from './application.ts';
+export type { Clock } from './clock.ts';
+export { parseConfig, type ServerConfig } from './config/server-config.ts';
+export { describeError } from './describe-error.ts';
+export * from './feeds/league-calendar.ts';
+export type * from './feeds/league-feed.ts';
+export { RESPONSE_CACHE_TTL_MS } from './http/cache-policy.ts';
+export { runMain } from './run-main.ts';
+export { LeagueSyncService } from './sync/league-sync.service.ts';
+export { SeasonImportService, type ImportReport } from './sync/season-import.service.ts';
+export { SCHEDULER_TICK_MS } from './sync/sync-timing.ts';

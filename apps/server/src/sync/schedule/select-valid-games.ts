@@ -1,0 +1,29 @@
+import { gameSchema } from '@freshice/api-contract';
+import { z } from 'zod';
+import type { FeedGame, FeedSchedule } from '../../feeds/league-feed.ts';
+
+/** Returns the games that can be stored and served, one per id. */
+export function selectValidGames(
+  schedule: FeedSchedule,
+  onInvalidGame: (game: FeedGame, error: Error) => void,
+): FeedGame[] {
+  const teamIds = new Set(schedule.teams.map((team) => team.id));
+  const teamIdSchema = z.string().refine((id) => teamIds.has(id), 'is not a team of the schedule');
+  const storableGameSchema = gameSchema
+    .omit({ updatedAt: true, videos: true, broadcasts: true })
+    .extend({
+      homeTeamId: teamIdSchema,
+      awayTeamId: teamIdSchema,
+      arena: z.string().refine((arena) => !arena.includes('\0'), 'contains a NUL character'),
+    });
+
+  const gamesById = new Map<string, FeedGame>();
+  for (const game of schedule.games) {
+    const { error } = storableGameSchema.safeParse(game);
+    // A rescheduled game can also stay listed on its original day, as postponed.
+    const isSuperseded = gamesById.has(game.id) && game.status === 'postponed';
+    if (error) onInvalidGame(game, error);
+    else if (!isSuperseded) gamesById.set(game.id, game);
+  }
+  return [...gamesById.values()];
+}
