@@ -1,0 +1,42 @@
+import { skew } from '@freshice/design-tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getDistinctTeamAccent, getTeamAccent } from '../../../theme/teamColors';
+import { usePalette } from '../../../theme/ThemeProvider';
+import type { Matchup } from '../../matchup/matchup';
+
+const SEGMENT_COUNT = 16;
+
+interface Props {
+  matchup: Matchup;
+  firstValue: number;
+  secondValue: number;
+}
+
+/** One segmented bar, split between the teams' colours in proportion to their values. */
+export function ComparisonBar({ matchup, firstValue, secondValue }: Props): ReactNode {
+  const palette = usePalette();
+  const firstColor = getTeamAccent(matchup.first, palette);
+  const secondColor = getDistinctTeamAccent(matchup.second, matchup.first, palette);
+  const total = firstValue + secondValue;
+
+  function getSegmentColor(segmentIndex: number): string {
+    if (total === 0) return palette.divider;
+    return segmentIndex < Math.round((SEGMENT_COUNT * firstValue) / total)
+      ? firstColor
+      : secondColor;
+  }
+
+  return (
+    <View style={styles.bar}>
+      {Array.from({ length: SEGMENT_COUNT }, (_, index) => (
+        <View key={index} style={[styles.segment, { backgroundColor: getSegmentColor(index) }]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 2 },
+  segment: { flex: 1, height: 8, transform: [{ skewX: skew.segment }] },
+});

@@ -1,0 +1,35 @@
+import type { CoveredGame } from '@freshice/api-contract';
+import { typeScale } from '@freshice/design-tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDateFormatter } from '../../time/useDateFormatter';
+import { AppText } from '../../ui/AppText';
+
+export function StartTime({ game }: { game: CoveredGame }): ReactNode {
+  const [digits, dayPeriod] = useDateFormatter().formatTime(game.startUtc).split(' ');
+  const isPostponed = game.status === 'postponed';
+  const color = isPostponed ? 'muted' : 'text';
+
+  return (
+    <AppText
+      variant="time"
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={isPostponed && styles.postponed}
+    >
+      {digits}
+      {dayPeriod !== undefined && (
+        <AppText variant="badge" color={color} style={styles.dayPeriod}>
+          {' '}
+          {dayPeriod}
+        </AppText>
+      )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  postponed: { textDecorationLine: 'line-through' },
+  dayPeriod: { lineHeight: typeScale.time.lineHeight },
+});
