@@ -1,0 +1,16 @@
+const projects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['<rootDir>/test/player-page/'],
+  clearMocks: true,
+}));
+
+module.exports = {
+  projects,
+  // The first test of a file also pays for transforming the modules that React Native loads lazily.
+  testTimeout: 180_000,
+};

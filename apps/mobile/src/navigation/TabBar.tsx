@@ -1,0 +1,69 @@
+import { sizes, spacing } from '@freshice/design-tokens';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '../i18n/useMessages';
+import { AppText } from '../ui/AppText';
+import { ChamferedSurface } from '../ui/ChamferedSurface';
+import { Icon, type IconName } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import type { TabParams } from './types';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const messages = useMessages();
+  const tabs: { name: keyof TabParams; label: string; icon: IconName }[] = [
+    { name: 'Games', label: messages.games.title, icon: 'hockey-sticks' },
+    { name: 'Settings', label: messages.settings.title, icon: 'tune-variant' },
+  ];
+
+  return (
+    <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.sm) }]}>
+      <ChamferedSurface />
+      {tabs.map(({ name, label, icon }) => {
+        const isSelected = state.routeNames[state.index] === name;
+        const color = isSelected ? 'accent' : 'textSecondary';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={22} color={color} />
+            <AppText
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '94%',
+    maxWidth: sizes.maxContentWidth,
+    height: sizes.tabBarHeight,
+    flexDirection: 'row',
+  },
+  tab: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  label: { flexShrink: 1 },
+});
