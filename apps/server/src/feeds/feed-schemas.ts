@@ -1,6 +1,6 @@
 import { Logger } from '@nestjs/common';
 import { z } from 'zod';
-import { getErrorMessage } from './http/feed-error.ts';
+import { describeError } from '../describe-error.ts';
 
 const logger = new Logger('Feeds');
 
@@ -45,7 +45,7 @@ export function createRowListSchema<Row>(
       const result = rowSchema.safeParse(row);
       if (result.success) return [result.data];
       const rowId = JSON.stringify(z.looseObject({}).safeParse(row).data?.[idKey]);
-      logger.warn(`Skipped ${rowName} with ${idKey} ${rowId}: ${getErrorMessage(result.error)}`);
+      logger.warn(`Skipped ${rowName} with ${idKey} ${rowId}: ${describeError(result.error)}`);
       return [];
     });
     if (rows.length > 1 && validRows.length === 0) {

@@ -57,13 +57,14 @@ export function buildNhlLanding({
   return { gameState, summary: { scoring: [{ goals }], threeStars } };
 }
 
+function buildNhlPlay(typeDescKey, eventId, sortOrder, timeInPeriod) {
+  const periodDescriptor = { number: 1, periodType: 'REG' };
+  return { typeDescKey, eventId, sortOrder, periodDescriptor, timeInPeriod };
+}
+
 export function buildNhlGoalPlay({ details = {}, ...overrides } = {}) {
   return {
-    eventId: 100,
-    sortOrder: 200,
-    typeDescKey: 'goal',
-    periodDescriptor: { number: 1, periodType: 'REG' },
-    timeInPeriod: '06:00',
+    ...buildNhlPlay('goal', 100, 200, '06:00'),
     details: { eventOwnerTeamId: TORONTO_ID, scoringPlayerId: 1, ...details },
     ...overrides,
   };
@@ -71,11 +72,7 @@ export function buildNhlGoalPlay({ details = {}, ...overrides } = {}) {
 
 export function buildNhlPenaltyPlay({ details = {}, ...overrides } = {}) {
   return {
-    eventId: 500,
-    sortOrder: 100,
-    typeDescKey: 'penalty',
-    periodDescriptor: { number: 1, periodType: 'REG' },
-    timeInPeriod: '05:00',
+    ...buildNhlPlay('penalty', 500, 100, '05:00'),
     details: {
       eventOwnerTeamId: MONTREAL_ID,
       descKey: 'hooking',

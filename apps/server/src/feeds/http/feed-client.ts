@@ -1,6 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import type { z } from 'zod';
-import { FeedError, getErrorMessage } from './feed-error.ts';
+import { describeError } from '../../describe-error.ts';
+import { FeedError } from './feed-error.ts';
 import type { FeedTransport } from './http-transport.ts';
 
 export type FeedResponse<Body> = { status: 'ok'; body: Body } | { status: 'notFound' | 'empty' };
@@ -9,7 +10,7 @@ const xmlParser = new XMLParser({ parseTagValue: false });
 
 const DECODER_BY_FORMAT = {
   json: (text: string): unknown => JSON.parse(text),
-  xml: (text: string): unknown => xmlParser.parse(text, true),
+  xml: (text: string): unknown => xmlParser.parse(text),
 };
 
 /** Decodes and validates the responses of one feed. An invalid body rejects with `FeedError`. */
@@ -54,7 +55,7 @@ export class FeedClient {
     try {
       return { status: 'ok', body: schema.parse(DECODER_BY_FORMAT[this.format](text)) };
     } catch (error) {
-      throw new FeedError(url, `invalid body: ${getErrorMessage(error)}`);
+      throw new FeedError(url, `invalid body: ${describeError(error)}`);
     }
   }
 

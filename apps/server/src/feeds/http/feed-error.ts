@@ -1,8 +1,6 @@
-import { z } from 'zod';
+const MAX_REASON_LENGTH = 300;
 
-const MAX_MESSAGE_LENGTH = 300;
-
-/** A failed request or an invalid response. */
+/** A failed request or an invalid response. The message is one printable line. */
 export class FeedError extends Error {
   override readonly name = 'FeedError';
 
@@ -11,18 +9,7 @@ export class FeedError extends Error {
     reason: string,
     readonly status?: number,
   ) {
-    super(`GET ${url} failed: ${reason}`);
+    // A parser's error quotes the body, which can contain any character.
+    super(`GET ${url} failed: ${reason.slice(0, MAX_REASON_LENGTH).replace(/\p{C}+/gu, ' ')}`);
   }
-}
-
-/** Returns one printable line. Parser errors quote the body, which can contain any character. */
-export function getErrorMessage(error: unknown): string {
-  return describeError(error)
-    .replace(/[\s\p{C}]+/gu, ' ')
-    .slice(0, MAX_MESSAGE_LENGTH);
-}
-
-function describeError(error: unknown): string {
-  if (error instanceof z.ZodError) return z.prettifyError(error);
-  return error instanceof Error ? error.message : String(error);
 }

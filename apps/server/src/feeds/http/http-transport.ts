@@ -2,7 +2,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 import axios, { type AxiosResponse } from 'axios';
 import PQueue from 'p-queue';
 import pRetry from 'p-retry';
-import { FeedError, getErrorMessage } from './feed-error.ts';
+import { describeError } from '../../describe-error.ts';
+import { FeedError } from './feed-error.ts';
 
 const DEFAULT_REQUEST_TIMEOUT_MS = 15_000;
 const DEFAULT_RETRY_DELAY_MS = 1000;
@@ -75,7 +76,7 @@ export class HttpTransport implements FeedTransport {
     } catch (error) {
       signal.throwIfAborted();
       if (timeoutSignal.aborted) throw new FeedError(url, `timeout after ${timeoutMs} ms`);
-      throw new FeedError(url, getErrorMessage(error));
+      throw new FeedError(url, describeError(error));
     }
   }
 

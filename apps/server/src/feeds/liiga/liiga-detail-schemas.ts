@@ -72,8 +72,7 @@ export const gameDetailSchema = z
   .object({
     // During an outage the feed answers 200 with the rosters and no `game`.
     game: z.object({
-      // A cached response can predate the end of the game, and would lack its last events.
-      ended: z.literal(true, 'the game is not final'),
+      ended: z.boolean(),
       homeTeam: teamEventsSchema,
       awayTeam: teamEventsSchema,
     }),
@@ -82,6 +81,7 @@ export const gameDetailSchema = z
     awards: z.array(awardSchema).nullish(),
   })
   .transform(({ game, homeTeamPlayers, awayTeamPlayers, awards }) => ({
+    ended: game.ended,
     home: { ...game.homeTeam, roster: homeTeamPlayers },
     away: { ...game.awayTeam, roster: awayTeamPlayers },
     awards: awards ?? [],

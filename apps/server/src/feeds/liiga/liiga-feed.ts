@@ -1,4 +1,5 @@
 import type { Video } from '@freshice/api-contract';
+import { createCompleteGameCache } from '../complete-game-cache.ts';
 import { computeStandings } from '../compute-standings.ts';
 import type { FeedClient } from '../http/feed-client.ts';
 import type {
@@ -9,18 +10,16 @@ import type {
   FeedStanding,
   LeagueFeed,
 } from '../league-feed.ts';
-import { gameDetailSchema, gameStatsSchema, type LiigaGameDetail } from './liiga-detail-schemas.ts';
+import { gameDetailSchema, gameStatsSchema, type LiigaGameStats } from './liiga-detail-schemas.ts';
 import { LiigaGameLists } from './liiga-game-lists.ts';
 import { getGamePath } from './liiga-ids.ts';
 import { channelFeedSchema, LIIGA_CHANNEL_ID, matchRecaps } from './liiga-recaps.ts';
-import type { LiigaGame } from './liiga-schedule-schemas.ts';
-import { mapLiigaEvents } from './map-liiga-events.ts';
-import { mapLiigaPlayers } from './map-liiga-players.ts';
+import { convertListRowToDetail, mapLiigaDetails } from './map-liiga-details.ts';
 import { mapLiigaSchedule } from './map-liiga-schedule.ts';
-import { mapLiigaTeamStats } from './map-liiga-team-stats.ts';
 
 export class LiigaFeed implements LeagueFeed {
   readonly leagueId = 'liiga';
+  private readonly completeGameIds = createCompleteGameCache();
   private readonly gameLists: LiigaGameLists;
 
   constructor(
@@ -36,17 +35,21 @@ export class LiigaFeed implements LeagueFeed {
   }
 
   async fetchGameDetails(game: FeedGame, signal: AbortSignal): Promise<FeedGameDetails | null> {
-    const detail = await this.fetchDetail(game, signal);
+    const path = `/games/${getGamePath(game)}`;
+    const response = await this.client.fetchResponse(path, gameDetailSchema, signal);
+    if (response.status === 'ok' && response.body.ended) {
+      const details = mapLiigaDetails(game, response.body, await this.fetchStats(game, signal));
+      this.completeGameIds.set(game.id, true);
+      return details;
+    }
+    if (response.status === 'empty' || this.completeGameIds.has(game.id)) return null;
+
+    // The detail is missing, or was cached before the game ended. The season list has the goals.
+    const row = await this.gameLists.findGame(game, signal);
+    const detail = row && convertListRowToDetail(row);
     if (!detail) return null;
-    const statsPath = `/games/stats/${getGamePath(game)}`;
-    const stats = await this.client.fetchOptional(statsPath, gameStatsSchema, signal);
-    const events = mapLiigaEvents(game, detail);
-    return {
-      events,
-      videos: [],
-      playerLines: mapLiigaPlayers(game, detail, stats, events),
-      teamStats: mapLiigaTeamStats(game, detail, stats),
-    };
+    const isOutdated = response.status === 'ok';
+    return mapLiigaDetails(game, detail, isOutdated ? null : await this.fetchStats(game, signal));
   }
 
   async fetchRecaps(games: FeedGame[], signal: AbortSignal): Promise<Video[]> {
@@ -60,22 +63,7 @@ export class LiigaFeed implements LeagueFeed {
     return Promise.resolve(computeStandings(this.leagueId, asOfDate, seasonGames));
   }
 
-  /** Only a 404 uses the season list: after a fault, its goals would replace a complete timeline. */
-  private async fetchDetail(game: FeedGame, signal: AbortSignal): Promise<LiigaGameDetail | null> {
-    const path = `/games/${getGamePath(game)}`;
-    const response = await this.client.fetchResponse(path, gameDetailSchema, signal);
-    if (response.status === 'ok') return response.body;
-    if (response.status === 'empty') return null;
-    const row = await this.gameLists.findGame(game, signal);
-    return row ? convertListRowToDetail(row) : null;
+  private fetchStats(game: FeedGame, signal: AbortSignal): Promise<LiigaGameStats | null> {
+    return this.client.fetchOptional(`/games/stats/${getGamePath(game)}`, gameStatsSchema, signal);
   }
-}
-
-function convertListRowToDetail({ ended, homeTeam, awayTeam }: LiigaGame): LiigaGameDetail | null {
-  if (!ended || !homeTeam.goalEvents || !awayTeam.goalEvents) return null;
-  return {
-    home: { ...homeTeam, goalEvents: homeTeam.goalEvents, penaltyEvents: [], roster: [] },
-    away: { ...awayTeam, goalEvents: awayTeam.goalEvents, penaltyEvents: [], roster: [] },
-    awards: [],
-  };
 }

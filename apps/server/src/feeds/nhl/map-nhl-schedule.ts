@@ -8,12 +8,11 @@ import { buildVideos, type VideoReference } from '../videos.ts';
 import { mapNhlBroadcasts } from './map-nhl-broadcasts.ts';
 import type { NhlGame, NhlTeam } from './nhl-schedule-schemas.ts';
 
-/** The schedule also lists All-Star and international games, under other game types. */
-const PHASE_BY_GAME_TYPE = new Map<number, SeasonPhase>([
-  [1, 'preseason'],
-  [2, 'regular'],
-  [3, 'playoffs'],
-]);
+const PHASE_BY_GAME_TYPE: Record<NhlGame['gameType'], SeasonPhase> = {
+  1: 'preseason',
+  2: 'regular',
+  3: 'playoffs',
+};
 
 const STATUS_BY_GAME_STATE: Record<NhlGame['gameState'], GameStatus> = {
   FUT: 'scheduled',
@@ -36,10 +35,7 @@ const END_TYPE_BY_PERIOD_TYPE: Record<'REG' | 'OT' | 'SO', EndType> = {
 /** `rows` are in date order. A game that is listed on two days takes the later one. */
 export function mapNhlSchedule(rows: NhlGame[]): FeedSchedule {
   const latestRows = removeDuplicates(rows.toReversed(), (row) => row.id).reverse();
-  const entries = latestRows.flatMap((row) => {
-    const phase = PHASE_BY_GAME_TYPE.get(row.gameType);
-    return phase ? { row, game: mapGame(row, phase) } : [];
-  });
+  const entries = latestRows.map((row) => ({ row, game: mapGame(row) }));
   const reportedTeams = entries.flatMap(({ row }) => [row.homeTeam, row.awayTeam].map(mapTeam));
   const videoReferences = entries
     .filter(({ game }) => game.status === 'final')
@@ -52,13 +48,13 @@ export function mapNhlSchedule(rows: NhlGame[]): FeedSchedule {
   };
 }
 
-function mapGame(row: NhlGame, phase: SeasonPhase): FeedGame {
+function mapGame(row: NhlGame): FeedGame {
   const isPostponed = POSTPONED_SCHEDULE_STATES.includes(row.gameScheduleState);
   return {
     id: row.id,
     leagueId: 'nhl',
     season: row.season,
-    phase,
+    phase: PHASE_BY_GAME_TYPE[row.gameType],
     gameDay: getLeagueDay('nhl', row.startTimeUTC),
     startUtc: row.startTimeUTC,
     homeTeamId: row.homeTeam.abbrev,

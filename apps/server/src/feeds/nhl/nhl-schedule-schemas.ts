@@ -34,7 +34,7 @@ export type NhlBroadcast = z.infer<typeof broadcastSchema>;
 const gameSchema = z.object({
   id: z.int().positive().transform(String),
   season: seasonSchema,
-  gameType: z.int(),
+  gameType: z.literal([1, 2, 3]),
   startTimeUTC: instantSchema,
   venue: localizedTextSchema.default(''),
   gameState: z.enum(['FUT', 'PRE', 'LIVE', 'CRIT', 'OVER', 'FINAL', 'OFF']),
@@ -48,12 +48,16 @@ const gameSchema = z.object({
 });
 export type NhlGame = z.infer<typeof gameSchema>;
 
+/** All-Star and international games. Their teams can be undecided, so they are not validated. */
+const nonLeagueGameSchema = z.object({ gameType: z.int().gt(3) });
+
 export const scheduleWeekSchema = z.object({
   nextStartDate: z.iso.date().optional(),
   preSeasonStartDate: z.iso.date().optional(),
   gameWeek: z
     .array(z.object({ games: z.array(z.unknown()) }))
     .transform((days) => days.flatMap((day) => day.games))
+    .transform((rows) => rows.filter((row) => !nonLeagueGameSchema.safeParse(row).success))
     .pipe(createRowListSchema(gameSchema, 'NHL game', 'id')),
 });
 export type NhlScheduleWeek = z.infer<typeof scheduleWeekSchema>;

@@ -1,6 +1,7 @@
 import type { Video } from '@freshice/api-contract';
 import { Logger } from '@nestjs/common';
 import type { z } from 'zod';
+import { createCompleteGameCache } from '../complete-game-cache.ts';
 import { computeStandings } from '../compute-standings.ts';
 import type { FeedClient } from '../http/feed-client.ts';
 import { FeedError } from '../http/feed-error.ts';
@@ -8,6 +9,7 @@ import type {
   DayRange,
   FeedGame,
   FeedGameDetails,
+  FeedPlayerLine,
   FeedSchedule,
   FeedStanding,
   LeagueFeed,
@@ -17,7 +19,13 @@ import { mapShlPlayers } from './map-shl-players.ts';
 import { mapShlSchedule, type ShlScheduleRow } from './map-shl-schedule.ts';
 import { mapShlTeamStats } from './map-shl-team-stats.ts';
 import { ShlGameStatus } from './shl-game-status.ts';
-import { boxscoreSchema, playByPlaySchema, teamStatsSchema } from './shl-gameday-schemas.ts';
+import {
+  boxscoreSchema,
+  playByPlaySchema,
+  teamStatsSchema,
+  type ShlBoxscore,
+  type ShlEvent,
+} from './shl-gameday-schemas.ts';
 import { findShlRecap, videoListSchema } from './shl-recaps.ts';
 import { scheduleSchema, type ShlGame } from './shl-schedule-schemas.ts';
 import { ShlSeasonDiscovery, type ScheduleRequest } from './shl-season-discovery.ts';
@@ -28,6 +36,7 @@ export const SHL_REQUEST_HEADERS = { 'x-s8y-instance-id': 'shl1_shl' };
 export class ShlFeed implements LeagueFeed {
   readonly leagueId = 'shl';
   private readonly logger = new Logger(ShlFeed.name);
+  private readonly completeGameIds = createCompleteGameCache();
   private readonly discovery: ShlSeasonDiscovery;
   private readonly gameStatus: ShlGameStatus;
 
@@ -59,7 +68,7 @@ export class ShlFeed implements LeagueFeed {
     const stats = await fetchPart('team-stats', teamStatsSchema);
 
     const events = mapShlEvents(game, eventRows);
-    const playerLines = mapShlPlayers(game, boxscore, eventRows);
+    const playerLines = this.buildPlayerLines(game, boxscore, eventRows);
     const teamStats = mapShlTeamStats(game, stats);
     const hasDetails = [events, playerLines, teamStats].some((part) => part.length > 0);
     return hasDetails ? { events, videos: [], playerLines, teamStats } : null;
@@ -88,15 +97,28 @@ export class ShlFeed implements LeagueFeed {
     return Promise.resolve(computeStandings(this.leagueId, asOfDate, seasonGames));
   }
 
-  /** A later phase can be listed before its schedule exists. */
+  private buildPlayerLines(
+    game: FeedGame,
+    boxscore: ShlBoxscore | null,
+    eventRows: ShlEvent[],
+  ): FeedPlayerLine[] {
+    const hasBothSources = eventRows.length > 0 && Boolean(boxscore?.stats.homeTeamValue.length);
+    if (hasBothSources) this.completeGameIds.set(game.id, true);
+    else if (this.completeGameIds.has(game.id)) return [];
+    return mapShlPlayers(game, boxscore, eventRows);
+  }
+
+  /** A later phase can be listed before its schedule exists or its pairings are decided. */
   private async fetchPhaseGames(
     { phase, path }: ScheduleRequest,
     signal: AbortSignal,
   ): Promise<ShlGame[]> {
-    const schedule =
-      phase === 'regular'
-        ? await this.client.fetchRequired(path, scheduleSchema, signal)
-        : await this.client.fetchOptional(path, scheduleSchema, signal);
-    return schedule?.gameInfo ?? [];
+    try {
+      return (await this.client.fetchRequired(path, scheduleSchema, signal)).gameInfo;
+    } catch (error) {
+      if (!(error instanceof FeedError) || phase === 'regular') throw error;
+      this.logger.warn(`Continuing without the ${phase} schedule: ${error.message}`);
+      return [];
+    }
   }
 }

@@ -4,8 +4,6 @@ import { createRowListSchema } from '../feed-schemas.ts';
 import { buildVideos, type VideoReference } from '../videos.ts';
 
 const RECAP_TAG = 'custom.highlights';
-/** The tag of a goal clip, as in `goal.3-2`. */
-const GOAL_TAG_PREFIX = 'goal.';
 const EMBED_URL_PATTERN = /^https:\/\/embed\.staylive\.tv\/video\/(\d+)(?:[/?]|$)/;
 
 const durationPartSchema = z.number().min(0).max(86_400).default(0);
@@ -36,7 +34,5 @@ export function findShlRecap(gameId: string, items: ShlVideo[]): Video | undefin
 }
 
 function isPlayableRecap({ tags, locked }: ShlVideo): boolean {
-  return (
-    !locked && tags.includes(RECAP_TAG) && !tags.some((tag) => tag.startsWith(GOAL_TAG_PREFIX))
-  );
+  return !locked && tags.includes(RECAP_TAG);
 }

@@ -1,5 +1,10 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { getLeagueDay, getSeasonOfDay, getSeasonRange, shiftDay } from './league-calendar.ts';
+import {
+  getLeagueDay,
+  getSeasonOfDay,
+  getSeasonRange,
+  shiftDay,
+} from '../../src/feeds/league-calendar.ts';
 
 describe.each(['UTC', 'America/Santiago', 'Pacific/Kiritimati'])('process time zone %s', (zone) => {
   beforeEach(() => {
