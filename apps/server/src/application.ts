@@ -26,7 +26,7 @@ export async function createApplication(options: AppOptions): Promise<NestFastif
       logger: false,
     },
   );
-  app.useLogger(new ConsoleLogger({ logLevels: ['fatal', 'error', 'warn'] }));
+  app.useLogger(new ConsoleLogger({ logLevels: ['fatal', 'error', 'warn'], colors: false }));
 
   const fastify = app.getHttpAdapter().getInstance();
   await registerPlugins(fastify, app.get(ResponseCache), options.config.rateLimitPerMinute);

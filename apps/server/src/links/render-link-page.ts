@@ -77,6 +77,7 @@ function renderDocument(head: Html, content: Html): string {
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <link rel="icon" href="data:," />
         ${head} ${PAGE_STYLES}
       </head>
       <body>

@@ -99,6 +99,6 @@ export class LeagueSyncService {
     const mayHaveSkippedWork = !this.hasTimeForSeasonSchedule(startMs);
     if (mayHaveSkippedWork || (await this.recaps.isRecapDue(leagueId))) return false;
     const nextIdlePoll = new Date(startMs + IDLE_POLL_INTERVAL_MS);
-    return !(await this.schedule.hasUnfinishedGame(leagueId, nextIdlePoll));
+    return !(await this.schedule.hasPendingGame(leagueId, nextIdlePoll));
   }
 }

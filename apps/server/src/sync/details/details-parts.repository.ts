@@ -61,7 +61,7 @@ async function mergeGoalVideos(
   const goalIds = events.filter((event) => event.type === 'goal').map((goal) => goal.id);
   const rows = goalIds.flatMap((eventId): GoalVideoEntity[] => {
     const clip = videos.find((video) => video.eventId === eventId);
-    return clip ? [{ ...clip, ...gameKey, eventId, durationSec: clip.durationSec || null }] : [];
+    return clip ? [{ ...clip, ...gameKey, eventId }] : [];
   });
   await manager.delete(GoalVideoEntity, { ...gameKey, eventId: Not(In(goalIds)) });
   await manager.upsert(GoalVideoEntity, rows, ['leagueId', 'gameId', 'eventId']);

@@ -14,10 +14,10 @@ const MIN_CORRECTION_DELAY_MS = milliseconds({ minutes: 30 });
 const MIN_RETRY_DELAY_MS = milliseconds({ minutes: 1 });
 /** Missing parts are requested this many times as often as corrections. */
 const INCOMPLETE_RELOAD_FACTOR = 8;
-/** With doubling delays, 5 failures take about 15 minutes and 13 take about three days. */
+/** With doubling delays, 5 failures take at least 15 minutes, and 13 about three days. */
 const MAX_PENDING_FAILURE_COUNT = 5;
 const MAX_FAILURE_COUNT = 13;
-/** An old game without details has none, or the feed gave an empty response in error. */
+/** What an old game lacks is usually missing permanently, but an empty response can be a fault. */
 const MAX_OLD_GAME_EMPTY_COUNT = 3;
 
 /** The delay until the next reload equals the time since the game ended, so it doubles each time. */
@@ -26,16 +26,19 @@ export function planAfterLoad(
   details: FeedGameDetails,
   nowMs: number,
 ): DetailsSyncState {
+  const isComplete = areDetailsComplete(game.leagueId, details);
+  const lastReloadMs = getLastReloadMs(game);
+  if (nowMs >= lastReloadMs) {
+    if (isComplete) return { detailsStatus: 'loaded', detailsDueAt: null, detailsFailureCount: 0 };
+    return { ...planAfterFailure(game, 'empty', nowMs), detailsStatus: 'loaded' };
+  }
+
   const sinceEndMs = nowMs - game.startUtc.getTime() - TYPICAL_GAME_DURATION_MS;
-  const delayMs = areDetailsComplete(game.leagueId, details)
+  const delayMs = isComplete
     ? Math.max(MIN_CORRECTION_DELAY_MS, sinceEndMs)
     : Math.max(MIN_RETRY_DELAY_MS, sinceEndMs / INCOMPLETE_RELOAD_FACTOR);
-  const lastReloadMs = getLastReloadMs(game);
-  return {
-    detailsStatus: 'loaded',
-    detailsDueAt: nowMs < lastReloadMs ? new Date(Math.min(nowMs + delayMs, lastReloadMs)) : null,
-    detailsFailureCount: 0,
-  };
+  const detailsDueAt = new Date(Math.min(nowMs + delayMs, lastReloadMs));
+  return { detailsStatus: 'loaded', detailsDueAt, detailsFailureCount: 0 };
 }
 
 /** `empty` means that the feed reported no details, and `error` that the request or the write failed. */

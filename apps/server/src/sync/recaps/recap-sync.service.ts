@@ -1,6 +1,7 @@
 import type { LeagueId } from '@freshice/api-contract';
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { Clock } from '../../clock.ts';
+import { SERVER_CONFIG, type ServerConfig } from '../../config/server-config.ts';
 import type { GameEntity } from '../../database/entities/game.entity.ts';
 import { mapStoredGame } from '../map-stored-game.ts';
 import { splitIntoBatches } from '../split-into-batches.ts';
@@ -10,10 +11,13 @@ import { RecapsRepository } from './recaps.repository.ts';
 
 /** The SHL needs one request per game, so the batch size bounds how far a sync overruns its limit. */
 const GAMES_PER_LOOKUP = 20;
+/** Excludes request spacing. Without it, one timeout per game would delay the next poll by minutes. */
+const LOOKUP_TIMEOUT_MS = 20_000;
 
 @Injectable()
 export class RecapSyncService {
   constructor(
+    @Inject(SERVER_CONFIG) private readonly config: ServerConfig,
     private readonly repository: RecapsRepository,
     private readonly clock: Clock,
   ) {}
@@ -55,7 +59,19 @@ export class RecapSyncService {
   private async lookUpRecaps({ feed, signal }: SyncRun, games: GameEntity[]): Promise<void> {
     if (!feed.fetchRecaps || games.length === 0) return;
     const gameIds = games.map((game) => game.id);
-    const recaps = await feed.fetchRecaps(games.map(mapStoredGame), signal);
-    await this.repository.saveLookup(feed.leagueId, gameIds, recaps);
+    const timeoutMs = LOOKUP_TIMEOUT_MS + games.length * this.config.feeds.requestIntervalMs;
+    // Node 20 garbage-collects an `AbortSignal.timeout` that only `AbortSignal.any` refers to.
+    const timeout = new AbortController();
+    const timer = setTimeout(
+      () => timeout.abort(new Error(`timeout after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    try {
+      const lookupSignal = AbortSignal.any([signal, timeout.signal]);
+      const recaps = await feed.fetchRecaps(games.map(mapStoredGame), lookupSignal);
+      await this.repository.saveLookup(feed.leagueId, gameIds, recaps);
+    } finally {
+      clearTimeout(timer);
+    }
   }
 }

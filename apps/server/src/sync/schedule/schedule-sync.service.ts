@@ -6,6 +6,7 @@ import type { GameEntity } from '../../database/entities/game.entity.ts';
 import { describeError } from '../../describe-error.ts';
 import { getSeasonRange } from '../../feeds/league-calendar.ts';
 import type { DayRange, FeedGame } from '../../feeds/league-feed.ts';
+import { removeDuplicates } from '../../feeds/remove-duplicates.ts';
 import type { SyncRun } from '../sync-run.ts';
 import { SyncStateRepository } from '../sync-state.repository.ts';
 import { getRecentPeriodStart } from '../sync-timing.ts';
@@ -39,10 +40,10 @@ export class ScheduleSyncService {
     private readonly clock: Clock,
   ) {}
 
-  /** Whether a recent game is live, should have started, or starts by `latestStart`. */
-  hasUnfinishedGame(leagueId: LeagueId, latestStart: Date): Promise<boolean> {
+  /** Whether a recent game that starts by `latestStart` is unfinished or awaits its first details. */
+  hasPendingGame(leagueId: LeagueId, latestStart: Date): Promise<boolean> {
     const earliestStart = getRecentPeriodStart(this.clock.now());
-    return this.repository.hasUnfinishedGame(leagueId, earliestStart, latestStart);
+    return this.repository.hasPendingGame(leagueId, earliestStart, latestStart);
   }
 
   async syncSeasonIfStale(
@@ -78,7 +79,7 @@ export class ScheduleSyncService {
     const storedGames = await this.repository.findGames(leagueId, [...gameIds]);
     const now = new Date(this.clock.now());
     await this.repository.saveSchedule(leagueId, {
-      teams: [...new Map(schedule.teams.map((team) => [team.id, team])).values()],
+      teams: removeDuplicates(schedule.teams, (team) => team.id),
       games: selectChangedGames(games, storedGames, now),
       videos: schedule.videos.filter(({ gameId }) => gameIds.has(gameId)),
       broadcasts: schedule.broadcasts.filter(({ gameId }) => gameIds.has(gameId)),

@@ -1,6 +1,6 @@
 import type { Broadcast, LeagueId, Team, Video } from '@freshice/api-contract';
 import { Injectable } from '@nestjs/common';
-import { Any, Between, EntityManager, In } from 'typeorm';
+import { Any, Between, EntityManager, Not } from 'typeorm';
 import { BroadcastEntity } from '../../database/entities/broadcast.entity.ts';
 import { GameEntity } from '../../database/entities/game.entity.ts';
 import { LeagueSyncEntity } from '../../database/entities/sync-state.entity.ts';
@@ -35,10 +35,11 @@ export class ScheduleRepository {
     return this.manager.findBy(GameEntity, { leagueId, gameDay, status: 'scheduled' });
   }
 
-  hasUnfinishedGame(leagueId: LeagueId, earliestStart: Date, latestStart: Date): Promise<boolean> {
+  hasPendingGame(leagueId: LeagueId, earliestStart: Date, latestStart: Date): Promise<boolean> {
     return this.manager.existsBy(GameEntity, {
       leagueId,
-      status: In(['scheduled', 'live']),
+      status: Not('postponed'),
+      detailsStatus: 'pending',
       startUtc: Between(earliestStart, latestStart),
     });
   }

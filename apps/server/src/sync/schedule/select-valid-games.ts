@@ -1,6 +1,7 @@
 import { gameSchema } from '@freshice/api-contract';
 import { z } from 'zod';
 import type { FeedGame, FeedSchedule } from '../../feeds/league-feed.ts';
+import { removeDuplicates } from '../../feeds/remove-duplicates.ts';
 
 /** Returns the games that can be stored and served, one per id. */
 export function selectValidGames(
@@ -17,13 +18,10 @@ export function selectValidGames(
       arena: z.string().refine((arena) => !arena.includes('\0'), 'contains a NUL character'),
     });
 
-  const gamesById = new Map<string, FeedGame>();
-  for (const game of schedule.games) {
+  const validGames = schedule.games.filter((game) => {
     const { error } = storableGameSchema.safeParse(game);
-    // A rescheduled game can also stay listed on its original day, as postponed.
-    const isSuperseded = gamesById.has(game.id) && game.status === 'postponed';
     if (error) onInvalidGame(game, error);
-    else if (!isSuperseded) gamesById.set(game.id, game);
-  }
-  return [...gamesById.values()];
+    return !error;
+  });
+  return removeDuplicates(validGames, (game) => game.id);
 }
