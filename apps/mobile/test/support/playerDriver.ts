@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { MESSAGE_SENDER } from '../../src/features/video-player/page-script/protocol';
 import type { PageMessage } from '../../src/features/video-player/pageMessage';
+import { advanceTime } from './actions';
 import { WEB_VIEW_TEST_ID } from './webViewMock';
 
 /** The duration that the page reports unless a test passes another. */
@@ -32,10 +33,15 @@ export function getLoadedVideoUrl(): string {
 export async function postRawMessage(data: unknown) {
   const { onMessage } = getWebView().props;
   await act(() => onMessage({ nativeEvent: { data } }));
+  await advanceTime();
+}
+
+export function serializePageMessage(message: PageMessage) {
+  return JSON.stringify({ sender: MESSAGE_SENDER, message });
 }
 
 export async function postPageMessage(message: PageMessage) {
-  await postRawMessage(JSON.stringify({ sender: MESSAGE_SENDER, message }));
+  await postRawMessage(serializePageMessage(message));
 }
 
 /** Plays the content at `positionSec`, whatever the page did before. */

@@ -13,6 +13,7 @@ interface Props {
 }
 
 const BAR_SIZE = sizes.minTouchTarget + 2 * spacing.sm;
+const PICTURE_ASPECT_RATIO = 16 / 9;
 /** YouTube requires a player of at least 200 by 200 pixels. */
 const MIN_PICTURE_HEIGHT = 200;
 
@@ -22,7 +23,11 @@ export function PlayerLayout({ onClose, controls, children }: PropsWithChildren<
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const styles = width > height ? landscapeStyles : portraitStyles;
+  const isPortrait = height >= width;
+  const styles = isPortrait ? portraitStyles : landscapeStyles;
+  // In portrait the picture has a fixed height, and the bars centre it by sharing the rest.
+  const isLetterboxed = isPortrait && controls !== undefined;
+  const pictureHeight = Math.max(width / PICTURE_ASPECT_RATIO, MIN_PICTURE_HEIGHT);
 
   return (
     <View
@@ -39,32 +44,30 @@ export function PlayerLayout({ onClose, controls, children }: PropsWithChildren<
         },
       ]}
     >
-      <View style={[styles.closeBar, controls ? styles.besidePicture : undefined]}>
+      <View style={[styles.closeBar, isLetterboxed && sharedStyles.flexible]}>
         <IconButton icon="close" label={messages.videoPlayer.close} onPress={onClose} />
       </View>
-      <View style={controls ? styles.picture : styles.message}>{children}</View>
-      <View style={[styles.controlBar, controls ? styles.besidePicture : undefined]}>
-        {controls}
+      <View style={isLetterboxed ? { height: pictureHeight } : sharedStyles.flexible}>
+        {children}
       </View>
+      <View style={[styles.controlBar, isLetterboxed && sharedStyles.flexible]}>{controls}</View>
     </View>
   );
 }
 
+const sharedStyles = StyleSheet.create({
+  flexible: { flex: 1 },
+});
+
 const landscapeStyles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   closeBar: { width: BAR_SIZE, alignItems: 'center', paddingTop: spacing.md },
-  picture: { flex: 1 },
-  message: { flex: 1 },
-  besidePicture: {},
   controlBar: { width: BAR_SIZE, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
 });
 
 const portraitStyles = StyleSheet.create({
   screen: { flex: 1 },
   closeBar: { alignItems: 'flex-start', padding: spacing.sm },
-  picture: { width: '100%', aspectRatio: 16 / 9, minHeight: MIN_PICTURE_HEIGHT, maxWidth: '100%' },
-  message: { flex: 1 },
-  besidePicture: { flex: 1 },
   controlBar: {
     minHeight: BAR_SIZE,
     flexDirection: 'row',

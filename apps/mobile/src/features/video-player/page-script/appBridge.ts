@@ -8,7 +8,7 @@ declare global {
   }
 }
 
-export function postMessage(message: PageMessage): void {
+export function postToApp(message: PageMessage): void {
   window.ReactNativeWebView?.postMessage(JSON.stringify({ sender: MESSAGE_SENDER, message }));
 }
 
@@ -18,9 +18,9 @@ export function createSnapshotReporter(): (snapshot: PlaybackSnapshot) => void {
 
   return (snapshot) => {
     const { status, position } = snapshot;
-    if (status !== previous?.status) postMessage({ type: status });
+    if (status !== previous?.status) postToApp({ type: status });
     if (position && position.positionSec !== previous?.position?.positionSec) {
-      postMessage({ type: 'position', ...position });
+      postToApp({ type: 'position', ...position });
     }
     previous = snapshot;
   };

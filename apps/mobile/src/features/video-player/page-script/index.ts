@@ -1,4 +1,4 @@
-import { createSnapshotReporter, postMessage } from './appBridge';
+import { createSnapshotReporter, postToApp } from './appBridge';
 import { createBrightcoveAdapter } from './brightcoveAdapter';
 import { createPageMask } from './pageMask';
 import {
@@ -65,7 +65,7 @@ function attachToPage(config: PageConfig): void {
     },
   };
   cancelLinkClicks();
-  postMessage({ type: 'loaded' });
+  postToApp({ type: 'loaded' });
   setInterval(updatePage, POLL_INTERVAL_MS);
   updatePage();
 }

@@ -1,4 +1,5 @@
 import { isAdvertisementDuration } from './advertisementRule';
+import { createGracePeriod } from './gracePeriod';
 import type { PlaybackSnapshot, PlayerAdapter } from './playerAdapter';
 import {
   listVideos,
@@ -12,8 +13,8 @@ const ERROR_GRACE_PERIOD_MS = 3000;
 
 /** StayLive, and any other page that plays through a `<video>` element. */
 export function createPlainVideoAdapter(statedDurationSec: number | null): PlayerAdapter {
+  const isErrorPermanent = createGracePeriod(ERROR_GRACE_PERIOD_MS);
   let activeVideo: HTMLVideoElement | undefined;
-  let errorStartMs: number | undefined;
 
   function findActiveVideo(): HTMLVideoElement | undefined {
     // A looping video is an animated poster.
@@ -31,12 +32,9 @@ export function createPlainVideoAdapter(statedDurationSec: number | null): Playe
     activeVideo = findActiveVideo();
     if (!activeVideo) return { status: 'waiting' };
 
-    if (activeVideo.error) {
-      errorStartMs ??= performance.now();
-      const isPermanent = performance.now() - errorStartMs > ERROR_GRACE_PERIOD_MS;
-      return { status: isPermanent ? 'error' : 'waiting' };
-    }
-    errorStartMs = undefined;
+    const hasError = activeVideo.error !== null;
+    if (isErrorPermanent(hasError)) return { status: 'error' };
+    if (hasError) return { status: 'waiting' };
 
     return isAdvertisementDuration(activeVideo.duration, statedDurationSec)
       ? readAdvertisementSnapshot(activeVideo)

@@ -1,8 +1,11 @@
+import { createGracePeriod } from './gracePeriod';
 import type { ContentPosition, PlaybackSnapshot, PlayerAdapter } from './playerAdapter';
 import { type PageCommand, type PageConfig, WATCHED_FRACTION } from './protocol';
 
 /** A stream's duration is corrected by less than this while it plays. */
 const MAX_DURATION_CORRECTION_SEC = 2;
+/** Shorter buffering, as after a seek, keeps the last frame on screen. */
+const BUFFERING_GRACE_PERIOD_MS = 3000;
 
 export interface PlaybackController {
   /** Makes the player follow the app's requests, and returns the state to show and report. */
@@ -18,11 +21,18 @@ function isFollowOnVideo(previous: ContentPosition, current: ContentPosition): b
   );
 }
 
+/** False for YouTube's frame, which shows its own indicator. */
+function isBuffering({ status, picture }: PlaybackSnapshot): boolean {
+  if (status === 'paused' || !(picture instanceof HTMLVideoElement)) return false;
+  return picture.readyState < picture.HAVE_FUTURE_DATA;
+}
+
 /** The playback rules that all league players share. */
 export function createPlaybackController(
   adapter: PlayerAdapter,
   { startAtSec, isLeaguePlayerShown }: PageConfig,
 ): PlaybackController {
+  const isStalled = createGracePeriod(BUFFERING_GRACE_PERIOD_MS);
   let shouldAutoplay = !isLeaguePlayerShown;
   let isPauseRequested = false;
   let lastPosition: ContentPosition | undefined;
@@ -30,6 +40,8 @@ export function createPlaybackController(
 
   function readSnapshot(): PlaybackSnapshot {
     const snapshot = adapter.readSnapshot();
+    if (isStalled(isBuffering(snapshot))) return { ...snapshot, status: 'waiting' };
+    // Whatever ends before the content has played is not the content.
     if (!lastPosition) return snapshot.status === 'ended' ? { status: 'waiting' } : snapshot;
 
     const isReplaced = snapshot.position && isFollowOnVideo(lastPosition, snapshot.position);

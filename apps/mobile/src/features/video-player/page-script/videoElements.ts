@@ -32,7 +32,7 @@ export function readAdvertisementSnapshot(video: HTMLVideoElement): PlaybackSnap
 export function readContentSnapshot(video: HTMLVideoElement): PlaybackSnapshot {
   const { currentTime, duration } = video;
   if (!hasPlayed(video) || !Number.isFinite(duration)) return { status: 'waiting', picture: video };
-  if (currentTime >= duration - END_MARGIN_SEC) return { status: 'ended' };
+  if (video.ended || currentTime >= duration - END_MARGIN_SEC) return { status: 'ended' };
   return {
     status: video.paused ? 'paused' : 'playing',
     picture: video,

@@ -34,8 +34,9 @@ export function createYouTubeAdapter(embedUrl: string, onChange: () => void): Pl
 
   function handleReady({ target }: YT.PlayerEvent): void {
     player = target;
-    // `getDuration` returns 0 until the metadata has loaded.
-    cuedDurationSec = player.getDuration() || null;
+    // At this point the duration can still be 0, or already that of a pre-roll.
+    const durationSec = player.getDuration();
+    cuedDurationSec = isAdvertisementDuration(durationSec, null) ? null : durationSec;
     player.unMute();
     player.playVideo();
     onChange();
