@@ -14,6 +14,8 @@ import { registerFontRoutes } from './links/fonts.ts';
 export async function createApplication(options: AppOptions): Promise<NestFastifyApplication> {
   const adapter = new FastifyAdapter({
     trustProxy: options.config.trustProxy,
+    // The application has no Express-style middleware, whose support adds a hook to every request.
+    skipMiddie: true,
     // Validation names an overlong parameter in its error. The router's own limit would not.
     routerOptions: { ignoreTrailingSlash: true, maxParamLength: maxHeaderSize },
   });

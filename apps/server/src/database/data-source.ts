@@ -1,3 +1,4 @@
+import type { PoolConfig } from 'pg';
 import { DataSource } from 'typeorm';
 import { describeError } from '../describe-error.ts';
 import { CONNECT_TIMEOUT_MS, runWithAdvisoryLock } from './advisory-lock.ts';
@@ -16,15 +17,20 @@ import { TeamEntity } from './entities/team.entity.ts';
 import { CoveredVideoEntity, GoalVideoEntity } from './entities/video.entity.ts';
 import { CreateSchema1799400000000 } from './migrations/1799400000000-create-schema.ts';
 
-/** Shorter than the app's request timeout, so that an unresponsive database gives 503. */
-const QUERY_TIMEOUT_MS = 10_000;
+/** Both timeouts are shorter than the app's, so that an unresponsive database gives 503. */
+const POOL_LIMITS: PoolConfig = {
+  statement_timeout: 10_000,
+  query_timeout: 12_000,
+  // After a failover, a connection can stop answering without being closed. This replaces it.
+  maxLifetimeSeconds: 60,
+};
 
-function createDataSource(databaseUrl: string): DataSource {
+function createDataSource(databaseUrl: string, poolLimits: PoolConfig = {}): DataSource {
   return new DataSource({
     type: 'postgres',
     url: databaseUrl,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
-    extra: { query_timeout: QUERY_TIMEOUT_MS },
+    extra: poolLimits,
     entities: [
       BroadcastEntity,
       CoveredVideoEntity,
@@ -40,16 +46,25 @@ function createDataSource(databaseUrl: string): DataSource {
       TeamStandingEntity,
     ],
     migrations: [CreateSchema1799400000000],
-    migrationsRun: true,
   });
 }
 
-/** Connects and runs pending migrations. Instances that start together migrate one at a time. */
+/** Uses a pool without limits, because a migration can take minutes. */
+async function runMigrations(databaseUrl: string): Promise<void> {
+  const dataSource = await createDataSource(databaseUrl).initialize();
+  try {
+    await dataSource.runMigrations();
+  } finally {
+    await dataSource.destroy();
+  }
+}
+
+/** Runs pending migrations and connects. Instances that start together migrate one at a time. */
 export async function openDatabase(databaseUrl: string): Promise<DataSource> {
   try {
-    return await runWithAdvisoryLock({ databaseUrl, lockName: 'migrations' }, () =>
-      createDataSource(databaseUrl).initialize(),
-    );
+    const lockOptions = { databaseUrl, lockName: 'migrations' };
+    await runWithAdvisoryLock(lockOptions, () => runMigrations(databaseUrl));
+    return await createDataSource(databaseUrl, POOL_LIMITS).initialize();
   } catch (error) {
     const { host, pathname } = new URL(databaseUrl);
     throw new Error(

@@ -6,27 +6,26 @@ import {
   type GameDayResponse,
   type GameDetailsResponse,
 } from '@freshice/api-contract';
-import { Controller, Get, Header, Param, Query, UseInterceptors } from '@nestjs/common';
-import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import { Controller, Get, Header, Param, Query } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
 import { PUBLIC_CACHE_CONTROL } from '../http/cache-policy.ts';
+import { CachedJson } from '../http/cached-json.decorator.ts';
 import {
   gameDayQuerySchema,
   gamePathSchema,
   type GameDayQuery,
   type GamePath,
 } from '../http/request-schemas.ts';
-import { ResponseCacheInterceptor } from '../http/response-cache.interceptor.ts';
 import { GamesService } from './games.service.ts';
 
 @Controller('games')
-@UseInterceptors(ResponseCacheInterceptor)
 export class GamesController {
   constructor(private readonly gamesService: GamesService) {}
 
   @Get()
   @Header('cache-control', PUBLIC_CACHE_CONTROL)
   @ApiOperation({ summary: 'List the games of a league day, without results' })
-  @ApiOkResponse({ standardSchema: gameDayResponseSchema })
+  @CachedJson(gameDayResponseSchema)
   getGameDay(@Query({ schema: gameDayQuerySchema }) query: GameDayQuery): Promise<GameDayResponse> {
     return this.gamesService.getGameDay(query.league, query.day);
   }
@@ -34,7 +33,7 @@ export class GamesController {
   @Get(':league/:id/covered')
   @Header('cache-control', PUBLIC_CACHE_CONTROL)
   @ApiOperation({ summary: 'Get one game without its result' })
-  @ApiOkResponse({ standardSchema: coveredGameResponseSchema })
+  @CachedJson(coveredGameResponseSchema)
   getCoveredGame(@Param({ schema: gamePathSchema }) path: GamePath): Promise<CoveredGameResponse> {
     return this.gamesService.getCoveredGame(path.league, path.id);
   }
@@ -44,7 +43,7 @@ export class GamesController {
   @Header('cache-control', 'no-store')
   @Header('cdn-cache-control', PUBLIC_CACHE_CONTROL)
   @ApiOperation({ summary: 'Get one game with its result' })
-  @ApiOkResponse({ standardSchema: gameDetailsResponseSchema })
+  @CachedJson(gameDetailsResponseSchema)
   getGameDetails(@Param({ schema: gamePathSchema }) path: GamePath): Promise<GameDetailsResponse> {
     return this.gamesService.getGameDetails(path.league, path.id);
   }

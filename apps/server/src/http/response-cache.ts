@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { constants, gzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import { Injectable } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -55,7 +55,7 @@ function serializeResponse(value: unknown, reply: FastifyReply): CachedResponse 
     etag: `W/"${hash('sha1', body, 'base64url')}"`,
     vary: 'accept-encoding',
   };
-  return { headers, body, gzipBody: gzipSync(body) };
+  return { headers, body, gzipBody: gzipSync(body, { level: constants.Z_BEST_COMPRESSION }) };
 }
 
 /** Sets the headers and returns the body in the encoding that the client accepts. */

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { SCHEDULER_TICK_MS } from '../../src/index.ts';
 import { buildGame, buildVideo, OLD_START } from '../support/builders.ts';
 import { DAY_URL, startSyncedServer, syncAfter } from '../support/test-server.ts';
@@ -32,6 +32,22 @@ describe('recap lookup', () => {
     const server = await startSyncedServer({ games: OLD_GAMES, videos: [], fetchRecaps });
     await server.syncNow();
     expect((await server.getDetails()).game.videos).toEqual([buildVideo()]);
+  });
+
+  it('is aborted before it delays the next poll', async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => vi.useRealTimers());
+    const fetchRecaps = async (_games, signal) => {
+      vi.advanceTimersByTime(45_000);
+      signal.throwIfAborted();
+      return [];
+    };
+
+    const server = await startSyncedServer({ videos: [], fetchRecaps });
+
+    expect(server.logMessages).toEqual([
+      expect.stringContaining('"recent recaps" failed: timeout'),
+    ]);
   });
 
   it('does not block the details when it fails', async () => {
