@@ -3,15 +3,30 @@ import {
   type ComponentProps,
   type CSSProperties,
   type ReactNode,
+  useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useRef,
+  useState,
 } from 'react';
 
 type Props = ComponentProps<AppServices['PlayerView']>;
 
-/** Runs the app's page script in an iframe, which works only for a page of the preview's origin. */
+/**
+ * Runs the app's page script in an iframe. The page is fetched and set as `srcDoc`, because a script
+ * cannot be injected into a frame of another origin.
+ */
 export function PreviewPlayerView({ ref, page, onMessage, onError }: Props): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
+  const [html, setHtml] = useState<string>();
+  const reportError = useEffectEvent(onError);
+
+  useEffect(() => {
+    fetch(page.embedUrl)
+      .then((response) => response.text())
+      .then((markup) => setHtml(`<base href="${encodeURI(page.embedUrl)}">${markup}`))
+      .catch(() => reportError());
+  }, [page.embedUrl]);
 
   useImperativeHandle(ref, () => ({
     runScript(script) {
@@ -20,18 +35,19 @@ export function PreviewPlayerView({ ref, page, onMessage, onError }: Props): Rea
   }));
 
   function injectPageScript(): void {
-    // `contentDocument` is null for another origin, which includes the browser's error page.
     const frameWindow = frameRef.current?.contentDocument?.defaultView;
     if (!frameWindow) return onError();
     Object.assign(frameWindow, { ReactNativeWebView: { postMessage: onMessage } });
     frameWindow.eval(page.script);
   }
 
+  if (html === undefined) return null;
+
   return (
     <iframe
       ref={frameRef}
       title="Video"
-      src={page.embedUrl}
+      srcDoc={html}
       allow="autoplay"
       style={frameStyle}
       onLoad={injectPageScript}

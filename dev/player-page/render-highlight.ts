@@ -1,5 +1,4 @@
-// Renders highlight.mp4. Needs Chromium and ffmpeg. From dev/:
-// node --import @swc-node/register/esm-register player-page/render-highlight.ts
+// Renders highlight.mp4. Needs Chromium and ffmpeg.
 import { execFileSync } from 'node:child_process';
 import { launchChromium } from '../support/launch-chromium.ts';
 import { drawFrame, FRAME_SIZE } from './draw-frame.ts';
