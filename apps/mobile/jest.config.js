@@ -1,3 +1,6 @@
+// A zone that no test selects, so that code which uses the process's zone fails.
+process.env.TZ = 'America/Denver';
+
 const projects = ['ios', 'android'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -9,7 +12,7 @@ const projects = ['ios', 'android'].map((platform) => ({
   clearMocks: true,
 }));
 
-module.exports = {
+export default {
   projects,
   // The first test of a file also pays for transforming the modules that React Native loads lazily.
   testTimeout: 180_000,

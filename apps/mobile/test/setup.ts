@@ -17,6 +17,8 @@ jest.mock(
 );
 jest.mock('expo-linking', () => jest.requireActual('./support/device').linkingMock);
 jest.mock('expo-localization', () => jest.requireActual('./support/device').localizationMock);
+// Metro resolves an asset to a numeric id.
+jest.mock('@mdi/font/fonts/materialdesignicons-webfont.ttf', () => 1);
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -1,5 +1,6 @@
 export interface Palette {
   background: string;
+  backgroundTransparent: string;
   /** The rings of the background texture. */
   texture: string;
   surface: string;
@@ -39,6 +40,7 @@ export interface Palette {
 
 export const darkPalette: Palette = {
   background: '#070708',
+  backgroundTransparent: '#07070800',
   texture: '#121213',
   surface: '#000000',
   surfaceAccent: '#001213',
@@ -69,7 +71,8 @@ export const darkPalette: Palette = {
 
 export const lightPalette: Palette = {
   background: '#EEF3F3',
-  texture: '#E5EBEB',
+  backgroundTransparent: '#EEF3F300',
+  texture: '#E8EDED',
   surface: '#FFFFFF',
   surfaceAccent: '#EDF8F8',
   surfaceWarning: '#FDEFC8',

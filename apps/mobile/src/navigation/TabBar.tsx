@@ -1,8 +1,10 @@
 import { sizes, spacing } from '@freshice/design-tokens';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../i18n/useMessages';
+import { usePalette } from '../theme/ThemeProvider';
 import { AppText } from '../ui/AppText';
 import { ChamferedSurface } from '../ui/ChamferedSurface';
 import { Icon, type IconName } from '../ui/Icon';
@@ -11,46 +13,53 @@ import type { TabParams } from './types';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const messages = useMessages();
+  const palette = usePalette();
   const tabs: { name: keyof TabParams; label: string; icon: IconName }[] = [
     { name: 'Games', label: messages.games.title, icon: 'hockey-sticks' },
     { name: 'Settings', label: messages.settings.title, icon: 'tune-variant' },
   ];
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.sm) }]}>
-      <ChamferedSurface />
-      {tabs.map(({ name, label, icon }) => {
-        const isSelected = state.routeNames[state.index] === name;
-        const color = isSelected ? 'accent' : 'textSecondary';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon name={icon} size={22} color={color} />
-            <AppText
-              variant="label"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.label}
+    <LinearGradient
+      colors={[palette.backgroundTransparent, palette.background]}
+      locations={[0, 0.5]}
+      style={[styles.backdrop, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
+      <View role="tablist" style={styles.bar}>
+        <ChamferedSurface />
+        {tabs.map(({ name, label, icon }) => {
+          const isSelected = state.routeNames[state.index] === name;
+          const color = isSelected ? 'accent' : 'textSecondary';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
             >
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon name={icon} size={22} color={color} />
+              <AppText
+                variant="label"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
-    position: 'absolute',
     alignSelf: 'center',
     width: '94%',
     maxWidth: sizes.maxContentWidth,
@@ -58,7 +67,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import {
-  CommonActions,
   type InitialState,
   type NavigationContainerRef,
+  StackActions,
 } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
@@ -12,8 +12,8 @@ import { showToast } from '../ui/toastStore';
 import { showGameNotFound } from './showGameNotFound';
 import type { RootStackParams } from './types';
 
-function buildCoveredGameRoute(game: GameRef): { name: 'Game'; params: RootStackParams['Game'] } {
-  return { name: 'Game', params: { game, startsCovered: true } };
+function buildGameParams(game: GameRef): RootStackParams['Game'] {
+  return { game, startsCovered: true };
 }
 
 /**
@@ -28,13 +28,8 @@ export function useGameLinks(
   useEffect(() => {
     /** Replaces everything above Home, so no open page or sheet still shows this game's result. */
     function openGame(game: GameRef): void {
-      navigation.dispatch((state) =>
-        CommonActions.reset({
-          ...state,
-          index: 1,
-          routes: [...state.routes.slice(0, 1), buildCoveredGameRoute(game)],
-        }),
-      );
+      navigation.dispatch(StackActions.popTo('Home'));
+      navigation.dispatch(StackActions.push('Game', buildGameParams(game)));
     }
 
     const linkSubscription = Linking.addEventListener('url', ({ url }) => {
@@ -60,5 +55,7 @@ export function useGameLinks(
   }, [initialLink.kind, toastStore]);
 
   if (initialLink.kind !== 'game') return undefined;
-  return { routes: [{ name: 'Home' }, buildCoveredGameRoute(initialLink.game)] };
+  return {
+    routes: [{ name: 'Home' }, { name: 'Game', params: buildGameParams(initialLink.game) }],
+  };
 }

@@ -14,9 +14,11 @@ const LIGHTNESS_STEP = 0.05;
 
 function adjustForSurface(teamColor: string, palette: Palette): string {
   const step = colord(palette.surface).isDark() ? LIGHTNESS_STEP : -LIGHTNESS_STEP;
-  let color = colord(teamColor);
-  while (color.contrast(palette.surface) < MIN_GRAPHIC_CONTRAST) color = color.lighten(step);
-  return color.toHex();
+  let color = teamColor;
+  while (colord(color).contrast(palette.surface) < MIN_GRAPHIC_CONTRAST) {
+    color = colord(color).lighten(step).toHex();
+  }
+  return color;
 }
 
 /** The team's primary colour, lightened or darkened until it is visible on a panel. */

@@ -32,8 +32,7 @@ const styles = StyleSheet.create({
   badge: {
     borderWidth: 1,
     paddingHorizontal: 6,
-    paddingTop: 3,
-    paddingBottom: 1,
+    paddingVertical: 1,
     transform: [{ skewX: skew.badge }],
   },
 });

@@ -1,11 +1,15 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { Palette } from '@freshice/design-tokens';
+import iconFontAsset from '@mdi/font/fonts/materialdesignicons-webfont.ttf';
 import type { ReactNode } from 'react';
 import { usePalette } from '../theme/ThemeProvider';
+import { ICON_GLYPHS } from './iconGlyphs';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof ICON_GLYPHS;
 
-export const iconFont = MaterialCommunityIcons.font;
+const IconSet = createIconSet(ICON_GLYPHS, 'MaterialDesignIcons', iconFontAsset);
+
+export const iconFont = IconSet.font;
 
 interface Props {
   name: IconName;
@@ -15,5 +19,5 @@ interface Props {
 
 /** Decorative: the control or text beside it carries the accessibility label. */
 export function Icon({ name, color = 'accent', size = 20 }: Props): ReactNode {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={usePalette()[color]} />;
 }

@@ -34,6 +34,8 @@ export async function renderApp({
   /** Keeps only what is in device storage. */
   async function restartApp() {
     await screen.unmount();
+    // Discards the pending timers of the old process and keeps the current time.
+    jest.useFakeTimers({ now: Date.now() });
     await launchApp();
   }
 

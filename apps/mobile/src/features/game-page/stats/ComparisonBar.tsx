@@ -1,9 +1,9 @@
 import { skew } from '@freshice/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getDistinctTeamAccent, getTeamAccent } from '../../../theme/teamColors';
 import { usePalette } from '../../../theme/ThemeProvider';
 import type { Matchup } from '../../matchup/matchup';
+import { useMatchupAccent } from '../../matchup/useMatchupAccent';
 
 const SEGMENT_COUNT = 16;
 
@@ -16,8 +16,8 @@ interface Props {
 /** One segmented bar, split between the teams' colours in proportion to their values. */
 export function ComparisonBar({ matchup, firstValue, secondValue }: Props): ReactNode {
   const palette = usePalette();
-  const firstColor = getTeamAccent(matchup.first, palette);
-  const secondColor = getDistinctTeamAccent(matchup.second, matchup.first, palette);
+  const firstColor = useMatchupAccent(matchup.first, matchup);
+  const secondColor = useMatchupAccent(matchup.second, matchup);
   const total = firstValue + secondValue;
 
   function getSegmentColor(segmentIndex: number): string {

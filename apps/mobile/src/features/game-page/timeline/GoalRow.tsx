@@ -59,7 +59,7 @@ export function GoalRow({
     <View style={{ backgroundColor: palette.surfaceAccent }}>
       {causingPenalty && <PowerPlayMarker />}
       <View style={[panelStyles.row, styles.row]}>
-        <EventLabel entry={goal} />
+        <EventLabel entry={goal} matchup={matchup} />
         <GoalSummary goal={goal} scorer={scorer} matchup={matchup} note={disabledReason} />
         {hasGoalClips && (
           <IconButton

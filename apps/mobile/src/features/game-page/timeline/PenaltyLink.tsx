@@ -7,6 +7,7 @@ import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/Touchable';
 import type { TimelineEntry } from './buildTimeline';
 import { describePenalty } from './describePenalty';
+import { useEventLabelLayout } from './EventLabel';
 
 /** The line under a power-play goal that names the penalty which caused it. */
 export function PenaltyLink({
@@ -17,6 +18,8 @@ export function PenaltyLink({
   onPress: () => void;
 }): ReactNode {
   const messages = useMessages();
+  // Aligns the line with the scorer's name.
+  const paddingLeft = spacing.md + useEventLabelLayout().minWidth + spacing.sm;
   const label = [...describePenalty(penalty, messages), penalty.event.clock].join(', ');
 
   return (
@@ -24,7 +27,7 @@ export function PenaltyLink({
       aria-label={label}
       accessibilityHint={messages.timeline.showPenalty}
       onPress={onPress}
-      style={styles.link}
+      style={[styles.link, { paddingLeft }]}
     >
       <Icon name="link-variant" color="warning" size={16} />
       <AppText variant="caption" color="warning" style={styles.text}>
@@ -38,10 +41,9 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
     marginTop: -spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingRight: spacing.md,
   },
   text: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { usePalette } from '../../../theme/ThemeProvider';
 import { AppText } from '../../../ui/AppText';
 import { panelStyles } from '../../../ui/Panel';
 import type { ViewInstance } from '../../../ui/useScrollUpTo';
+import type { Matchup } from '../../matchup/matchup';
 import type { TimelineEntry } from './buildTimeline';
 import { describePenalty } from './describePenalty';
 import { EventLabel } from './EventLabel';
@@ -13,11 +14,18 @@ import { PowerPlayMarker } from './PowerPlayMarker';
 interface Props {
   ref: Ref<ViewInstance>;
   penalty: TimelineEntry;
+  matchup: Matchup;
   hasCausedGoal: boolean;
   isHighlighted: boolean;
 }
 
-export function PenaltyRow({ ref, penalty, hasCausedGoal, isHighlighted }: Props): ReactNode {
+export function PenaltyRow({
+  ref,
+  penalty,
+  matchup,
+  hasCausedGoal,
+  isHighlighted,
+}: Props): ReactNode {
   const messages = useMessages();
   const palette = usePalette();
   const { event, team } = penalty;
@@ -36,7 +44,7 @@ export function PenaltyRow({ ref, penalty, hasCausedGoal, isHighlighted }: Props
       style={[panelStyles.row, isHighlighted && { backgroundColor: palette.surfaceWarning }]}
     >
       {hasCausedGoal && <PowerPlayMarker />}
-      <EventLabel entry={penalty} />
+      <EventLabel entry={penalty} matchup={matchup} />
       <AppText
         variant="caption"
         color={isHighlighted ? 'warning' : 'textSecondary'}

@@ -25,7 +25,7 @@ export function ShootoutSection({
     <Section title={timeline.shootout}>
       <Panel>
         <View accessible style={[panelStyles.row, { backgroundColor: palette.surfaceAccent }]}>
-          <TeamBadge team={winner} />
+          <TeamBadge team={winner} matchup={matchup} />
           <RowText title={timeline.shootoutWinner(winner.shortName)} />
           <AppText variant="smallScore">{orderScore(game, matchup).join('–')}</AppText>
         </View>

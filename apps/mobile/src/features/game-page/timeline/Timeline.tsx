@@ -68,6 +68,7 @@ export function Timeline({ result, matchup, isOffline, scrollUpTo }: Props): Rea
               key={entry.event.id}
               ref={(row) => void penaltyRowById.current.set(entry.event.id, row)}
               penalty={entry}
+              matchup={matchup}
               hasCausedGoal={result.events.some(
                 (event) => event.causedByPenaltyId === entry.event.id,
               )}

@@ -1,0 +1,35 @@
+/**
+ * The code points of the icons in use, from https://pictogrammers.com/library/mdi/.
+ * The full table has over 7,000 entries, which the app would load at every start.
+ */
+export const ICON_GLYPHS = {
+  'alert-circle-outline': 0xf05d6,
+  'arrow-left': 0xf004d,
+  'arrow-right': 0xf0054,
+  'calendar-blank-outline': 0xf0b66,
+  cast: 0xf0118,
+  'chevron-left': 0xf0141,
+  'chevron-right': 0xf0142,
+  close: 0xf0156,
+  'cloud-off-outline': 0xf0164,
+  earth: 0xf01e7,
+  'eye-off-outline': 0xf06d1,
+  'eye-outline': 0xf06d0,
+  'fast-forward-10': 0xf0d71,
+  'format-list-numbered': 0xf027b,
+  'hockey-sticks': 0xf087a,
+  'link-variant': 0xf0339,
+  magnify: 0xf0349,
+  pause: 0xf03e4,
+  play: 0xf040a,
+  'play-outline': 0xf0f1b,
+  'radiobox-blank': 0xf043d,
+  'radiobox-marked': 0xf043e,
+  refresh: 0xf0450,
+  'rewind-10': 0xf0d2a,
+  'share-variant': 0xf0497,
+  star: 0xf04ce,
+  television: 0xf0502,
+  'tune-variant': 0xf1542,
+  'video-off-outline': 0xf0bdb,
+};
