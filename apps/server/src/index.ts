@@ -11,6 +11,7 @@ export type * from './feeds/league-feed.ts';
 export { buildPlayerLines, type GamePlayer } from './feeds/player-lines.ts';
 export { listLeagueTeams } from './feeds/teams/league-teams.ts';
 export * from './feeds/timeline.ts';
+export { buildVideos } from './feeds/videos.ts';
 export { RESPONSE_CACHE_TTL_MS } from './http/cache-policy.ts';
 export { runMain } from './run-main.ts';
 export { LeagueSyncService } from './sync/league-sync.service.ts';

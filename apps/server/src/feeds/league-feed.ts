@@ -72,6 +72,8 @@ export interface FeedGameDetails {
   videos: Video[];
   playerLines: FeedPlayerLine[];
   teamStats: TeamGameStats[];
+  /** `events` or `playerLines` come from a fallback source. They never replace details that did not. */
+  isPartial?: boolean;
 }
 
 export type FeedStanding = Pick<TeamStanding, 'teamId' | 'rank' | 'points' | 'gamesPlayed'>;

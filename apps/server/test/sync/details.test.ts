@@ -28,6 +28,7 @@ describe('a reload of details', () => {
   it.each([
     ['no details', null],
     ['empty parts', EMPTY_DETAILS],
+    ['a fallback source', buildDetails({ isPartial: true, events: [buildEvent({ id: 'other' })] })],
     ['no goal clips', buildDetails({ videos: [] })],
     ['no stars', buildDetails({ playerLines: [buildPlayerLine({ star: null })] })],
     ['an invalid clock', buildDetails({ events: [buildEvent({ clock: '-1:00' })] })],
@@ -41,6 +42,16 @@ describe('a reload of details', () => {
   ])('keeps the stored data when it has %s', async (_description, details) => {
     const { before, after } = await reloadWith(details);
     expect(after).toEqual({ ...before, game: after.game });
+  });
+
+  it('corrects details from a fallback source with newer ones from it', async () => {
+    const server = await startSyncedServer({
+      detailsByGameId: { g1: buildDetails({ isPartial: true }) },
+    });
+    const events = [buildEvent({ id: 'corrected' })];
+    server.feed.detailsByGameId = { g1: buildDetails({ isPartial: true, events }) };
+    await syncAfter(server, { hours: 12 });
+    expect(await server.getDetails()).toMatchObject({ events });
   });
 
   it('removes a cancelled goal with its clip', async () => {

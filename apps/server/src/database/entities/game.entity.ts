@@ -4,7 +4,7 @@ import type { SeasonPhase } from '../../feeds/league-feed.ts';
 import { TeamEntity } from './team.entity.ts';
 
 /** A final game with `pending` details keeps the season totals of later games null. */
-export type DetailsStatus = 'pending' | 'loaded' | 'unavailable';
+export type DetailsStatus = 'pending' | 'partial' | 'loaded' | 'unavailable';
 
 @Entity('game')
 @ForeignKey(() => TeamEntity, ['leagueId', 'homeTeamId'], ['leagueId', 'id'], { name: 'home_team' })

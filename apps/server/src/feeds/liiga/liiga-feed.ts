@@ -1,5 +1,4 @@
 import type { Video } from '@freshice/api-contract';
-import { createCompleteGameCache } from '../complete-game-cache.ts';
 import { computeStandings } from '../compute-standings.ts';
 import type { FeedClient } from '../http/feed-client.ts';
 import type {
@@ -19,7 +18,6 @@ import { mapLiigaSchedule } from './map-liiga-schedule.ts';
 
 export class LiigaFeed implements LeagueFeed {
   readonly leagueId = 'liiga';
-  private readonly completeGameIds = createCompleteGameCache();
   private readonly gameLists: LiigaGameLists;
 
   constructor(
@@ -38,18 +36,17 @@ export class LiigaFeed implements LeagueFeed {
     const path = `/games/${getGamePath(game)}`;
     const response = await this.client.fetchResponse(path, gameDetailSchema, signal);
     if (response.status === 'ok' && response.body.ended) {
-      const details = mapLiigaDetails(game, response.body, await this.fetchStats(game, signal));
-      this.completeGameIds.set(game.id, true);
-      return details;
+      return mapLiigaDetails(game, response.body, await this.fetchStats(game, signal));
     }
-    if (response.status === 'empty' || this.completeGameIds.has(game.id)) return null;
+    if (response.status === 'empty') return null;
 
     // The detail is missing, or was cached before the game ended. The season list has the goals.
     const row = await this.gameLists.findGame(game, signal);
     const detail = row && convertListRowToDetail(row);
     if (!detail) return null;
     const isOutdated = response.status === 'ok';
-    return mapLiigaDetails(game, detail, isOutdated ? null : await this.fetchStats(game, signal));
+    const stats = isOutdated ? null : await this.fetchStats(game, signal);
+    return { ...mapLiigaDetails(game, detail, stats), isPartial: true };
   }
 
   async fetchRecaps(games: FeedGame[], signal: AbortSignal): Promise<Video[]> {

@@ -1,7 +1,6 @@
 import type { Video } from '@freshice/api-contract';
 import { Logger } from '@nestjs/common';
 import type { z } from 'zod';
-import { createCompleteGameCache } from '../complete-game-cache.ts';
 import { computeStandings } from '../compute-standings.ts';
 import type { FeedClient } from '../http/feed-client.ts';
 import { FeedError } from '../http/feed-error.ts';
@@ -9,7 +8,6 @@ import type {
   DayRange,
   FeedGame,
   FeedGameDetails,
-  FeedPlayerLine,
   FeedSchedule,
   FeedStanding,
   LeagueFeed,
@@ -19,13 +17,7 @@ import { mapShlPlayers } from './map-shl-players.ts';
 import { mapShlSchedule, type ShlScheduleRow } from './map-shl-schedule.ts';
 import { mapShlTeamStats } from './map-shl-team-stats.ts';
 import { ShlGameStatus } from './shl-game-status.ts';
-import {
-  boxscoreSchema,
-  playByPlaySchema,
-  teamStatsSchema,
-  type ShlBoxscore,
-  type ShlEvent,
-} from './shl-gameday-schemas.ts';
+import { boxscoreSchema, playByPlaySchema, teamStatsSchema } from './shl-gameday-schemas.ts';
 import { findShlRecap, videoListSchema } from './shl-recaps.ts';
 import { scheduleSchema, type ShlGame } from './shl-schedule-schemas.ts';
 import { ShlSeasonDiscovery, type ScheduleRequest } from './shl-season-discovery.ts';
@@ -36,7 +28,6 @@ export const SHL_REQUEST_HEADERS = { 'x-s8y-instance-id': 'shl1_shl' };
 export class ShlFeed implements LeagueFeed {
   readonly leagueId = 'shl';
   private readonly logger = new Logger(ShlFeed.name);
-  private readonly completeGameIds = createCompleteGameCache();
   private readonly discovery: ShlSeasonDiscovery;
   private readonly gameStatus: ShlGameStatus;
 
@@ -68,10 +59,11 @@ export class ShlFeed implements LeagueFeed {
     const stats = await fetchPart('team-stats', teamStatsSchema);
 
     const events = mapShlEvents(game, eventRows);
-    const playerLines = this.buildPlayerLines(game, boxscore, eventRows);
+    const playerLines = mapShlPlayers(game, boxscore, eventRows);
     const teamStats = mapShlTeamStats(game, stats);
     const hasDetails = [events, playerLines, teamStats].some((part) => part.length > 0);
-    return hasDetails ? { events, videos: [], playerLines, teamStats } : null;
+    const isPartial = eventRows.length === 0 || !boxscore?.stats.homeTeamValue.length;
+    return hasDetails ? { events, videos: [], playerLines, teamStats, isPartial } : null;
   }
 
   /** Rejects only when the request of every game fails. */
@@ -95,17 +87,6 @@ export class ShlFeed implements LeagueFeed {
 
   getStandings(asOfDate: string, seasonGames: FeedGame[]): Promise<FeedStanding[]> {
     return Promise.resolve(computeStandings(this.leagueId, asOfDate, seasonGames));
-  }
-
-  private buildPlayerLines(
-    game: FeedGame,
-    boxscore: ShlBoxscore | null,
-    eventRows: ShlEvent[],
-  ): FeedPlayerLine[] {
-    const hasBothSources = eventRows.length > 0 && Boolean(boxscore?.stats.homeTeamValue.length);
-    if (hasBothSources) this.completeGameIds.set(game.id, true);
-    else if (this.completeGameIds.has(game.id)) return [];
-    return mapShlPlayers(game, boxscore, eventRows);
   }
 
   /** A later phase can be listed before its schedule exists or its pairings are decided. */

@@ -76,7 +76,8 @@ export class DetailsSyncService {
   private async syncGame({ feed, signal }: SyncRun, game: GameEntity): Promise<void> {
     const details = await feed.fetchGameDetails(mapStoredGame(game), signal);
     const nowMs = this.clock.now();
-    if (details) {
+    const wouldLoseData = details?.isPartial && game.detailsStatus === 'loaded';
+    if (details && !wouldLoseData) {
       servableDetailsSchema.parse(details);
       await this.repository.saveDetails(game, details, planAfterLoad(game, details, nowMs));
     } else {

@@ -2,10 +2,10 @@ import type { LeagueId } from '@freshice/api-contract';
 import { Injectable } from '@nestjs/common';
 import {
   EntityManager,
+  In,
   LessThanOrEqual,
   MoreThan,
   MoreThanOrEqual,
-  Not,
   type FindOptionsWhere,
 } from 'typeorm';
 import { GameEntity } from '../../database/entities/game.entity.ts';
@@ -40,7 +40,7 @@ export class DetailsRepository {
 
   async findGameIdsWithoutDetails(leagueId: LeagueId, season: number): Promise<string[]> {
     const games = await this.manager.find(GameEntity, {
-      where: { leagueId, season, status: 'final', detailsStatus: Not('loaded') },
+      where: { leagueId, season, status: 'final', detailsStatus: In(['pending', 'unavailable']) },
       order: { startUtc: 'ASC', id: 'ASC' },
     });
     return games.map((game) => game.id);
