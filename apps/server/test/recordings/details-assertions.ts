@@ -8,6 +8,7 @@ import { expect } from 'vitest';
 import { z } from 'zod';
 
 const detailsSchema = z.object({
+  isPartial: z.boolean().optional(),
   events: z.array(gameEventSchema),
   videos: z.array(videoSchema),
   playerLines: z.array(playerLineSchema.omit({ seasonGoals: true, seasonAssists: true })),
