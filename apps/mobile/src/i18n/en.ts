@@ -13,6 +13,8 @@ export const en = {
   },
   common: {
     appName: 'Fresh Ice',
+    /** A time within a sentence. Without a word for it, a Finnish time reads as a date. */
+    clockTime: (time: string): string => time,
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
@@ -54,7 +56,7 @@ export const en = {
     today: 'Today',
     previousDay: 'Previous day',
     nextDay: 'Next day',
-    latestGames: 'Latest games',
+    latestGames: 'Back to latest games',
     empty: 'No games this day.',
     previousGameDay: 'Previous games',
     nextGameDay: 'Next games',
@@ -116,6 +118,7 @@ export const en = {
     numberedOvertime: (ordinal: number): string => `Overtime ${ordinal}`,
     shootout: 'Shootout',
     shootoutWinner: (team: string): string => `${team} won the shootout`,
+    scorelessPeriod: 'No goals',
     emptyPeriod: 'No goals or penalties',
     unavailable: 'The league has not published the goals and penalties of this game.',
     incomplete: 'The league’s list of goals does not match the final score.',

@@ -38,7 +38,7 @@ export function useDateFormatter(): DateFormatter {
   }
 
   function formatDateTime(instant: Instant): string {
-    return `${formatDate(instant, 'short')}, ${formatTime(instant)}`;
+    return `${formatDate(instant, 'short')}, ${messages.common.clockTime(formatTime(instant))}`;
   }
 
   return { formatDay, formatDate, formatTime, formatDateTime };

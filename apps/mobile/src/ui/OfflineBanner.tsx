@@ -15,7 +15,9 @@ export function OfflineBanner({ updatedAtMs }: { updatedAtMs: number }): ReactNo
   const palette = usePalette();
   const { formatTime, formatDateTime } = useDateFormatter();
   const isFromToday = getDayInZone(updatedAtMs, useTimeZone()) === useToday();
-  const updateTime = isFromToday ? formatTime(updatedAtMs) : formatDateTime(updatedAtMs);
+  const updateTime = isFromToday
+    ? messages.common.clockTime(formatTime(updatedAtMs))
+    : formatDateTime(updatedAtMs);
 
   return (
     <View

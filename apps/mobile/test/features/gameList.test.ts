@@ -91,7 +91,7 @@ describe('date bar', () => {
     await pressButton('Monday 26 October');
     await pressButton('Wednesday 28 October');
 
-    await pressButton('Latest games');
+    await pressButton('Back to latest games');
 
     expect(getDayTitle()).toHaveTextContent('Saturday 24 October');
   });

@@ -74,9 +74,9 @@ export function TimeZoneScreen({ navigation }: RootScreenProps<'TimeZone'>): Rea
               description={settings.noTimeZonesHint}
             />
           }
-          renderItem={({ item: { timeZone, city, country } }) =>
+          renderItem={({ item: { timeZone, city } }) =>
             isSupportedTimeZone(timeZone)
-              ? renderChoice(timeZone, city, `${country} · ${formatUtcOffset(timeZone)}`)
+              ? renderChoice(timeZone, city, `${formatUtcOffset(timeZone)} · ${timeZone}`)
               : null
           }
         />

@@ -4,7 +4,6 @@ import { getTimeZoneCity } from '../../time/timeZones';
 export interface TimeZoneOption {
   timeZone: string;
   city: string;
-  country: string;
 }
 
 /** Removes letter case, accents, spaces and punctuation: "São_Paulo " becomes "saopaulo". */
@@ -20,7 +19,7 @@ export function createTimeZoneSearch(): (query: string) => TimeZoneOption[] {
   const entries = timeZoneRecords.map(({ name, countryName, alternativeName, mainCities }) => {
     const city = getTimeZoneCity(name);
     return {
-      option: { timeZone: name, city, country: countryName },
+      option: { timeZone: name, city },
       searchTerms: [name + countryName, alternativeName, ...mainCities].map(normalizeText),
     };
   });

@@ -1,6 +1,6 @@
 import { sizes, spacing } from '@freshice/design-tokens';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { useMessages } from '../../i18n/useMessages';
 import { usePalette } from '../../theme/ThemeProvider';
 import { AppText } from '../../ui/AppText';
@@ -12,16 +12,23 @@ interface Props {
   status: PlayerStatus;
   title: string;
   subtitle: string;
+  onResume: () => void;
 }
 
 /** The opaque view in front of a page that is not playing. It is empty once the video has ended. */
-export function PlayerCover({ status, title, subtitle }: Props): ReactNode {
+export function PlayerCover({ status, title, subtitle, onResume }: Props): ReactNode {
   const messages = useMessages();
   const palette = usePalette();
   const isPaused = status === 'paused';
 
   return (
-    <View testID="player-cover" style={[styles.cover, { backgroundColor: palette.surface }]}>
+    <Pressable
+      accessible={false}
+      disabled={!isPaused}
+      onPress={onResume}
+      testID="player-cover"
+      style={[styles.cover, { backgroundColor: palette.surface }]}
+    >
       {status !== 'ended' && (
         <View style={styles.caption}>
           <AppText variant="button" color="accent" isSlanted isCentered>
@@ -43,7 +50,7 @@ export function PlayerCover({ status, title, subtitle }: Props): ReactNode {
           </View>
         </View>
       )}
-    </View>
+    </Pressable>
   );
 }
 

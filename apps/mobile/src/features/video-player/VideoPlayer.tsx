@@ -66,7 +66,14 @@ export function VideoPlayer({ game, video, title, subtitle, onClose }: Props): R
           />
         )}
       </View>
-      {isPageHidden && <PlayerCover status={state.status} title={title} subtitle={subtitle} />}
+      {isPageHidden && (
+        <PlayerCover
+          status={state.status}
+          title={title}
+          subtitle={subtitle}
+          onResume={player.play}
+        />
+      )}
       {isPlaybackActive(state) && <KeepAwake />}
     </PlayerLayout>
   );

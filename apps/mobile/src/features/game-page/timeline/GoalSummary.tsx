@@ -27,7 +27,8 @@ export function GoalSummary({ goal, scorer, matchup, note }: Props): ReactNode {
   const { timeline, goalTags, stats } = useMessages();
   const { event, team, assistNames, runningScore } = goal;
   const tags = listGoalTags(event);
-  const assists = assistNames.join(', ');
+  // No-break spaces keep each name on one line.
+  const assists = assistNames.map((name) => name.replace(' ', '\u00a0')).join(', ');
   const score = runningScore && orderScore(runningScore, matchup).join('–');
   const label = [
     event.clock,

@@ -48,6 +48,10 @@ export function Timeline({ result, matchup, isOffline, scrollUpTo }: Props): Rea
   }
 
   const periods = buildTimeline(result);
+  // A timeline without any penalty can come from a feed that lists only the goals.
+  const hasPenalties = result.events.some(({ type }) => type === 'penalty');
+  const emptyPeriodText = messages.timeline[hasPenalties ? 'emptyPeriod' : 'scorelessPeriod'];
+
   return (
     <>
       {periods.map(({ periodNumber, entries }) => {
@@ -81,7 +85,7 @@ export function Timeline({ result, matchup, isOffline, scrollUpTo }: Props): Rea
             {rows.length > 0 ? (
               <Panel>{rows}</Panel>
             ) : (
-              <AppText color="textSecondary">{messages.timeline.emptyPeriod}</AppText>
+              <AppText color="textSecondary">{emptyPeriodText}</AppText>
             )}
           </Section>
         );
