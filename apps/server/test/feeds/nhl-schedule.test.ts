@@ -148,15 +148,6 @@ describe('NHL standings', () => {
     ]);
   });
 
-  it('uses the last regular-season day during the playoffs', async () => {
-    const feed = createFakeFeed('nhl', { '/standings/2027-04-10': buildNhlStandings() });
-    const games = [
-      buildFeedGame({ gameDay: '2027-04-10' }),
-      buildFeedGame({ gameDay: '2027-04-20', phase: 'playoffs' }),
-    ];
-    expect(await feed.getStandings('2027-04-19', games)).toHaveLength(2);
-  });
-
   it.each([{ seasonId: 20252026 }, { gamesPlayed: 0 }])(
     'is empty for rows with %j',
     async (row) => {

@@ -6,7 +6,7 @@ import { describeError } from '../../src/describe-error.ts';
 const SERVER_URL =
   process.env.DATABASE_URL?.trim() || 'postgres://postgres:postgres@localhost:5432/postgres';
 
-export function buildDatabaseUrl(databaseName) {
+function buildDatabaseUrl(databaseName) {
   const url = new URL(SERVER_URL);
   url.pathname = databaseName;
   return url.href;

@@ -13,7 +13,7 @@ import { createTestDatabase } from './test-database.ts';
 
 export const DAY_URL = `/games?league=nhl&day=${GAME_DAY}`;
 
-export function createTestClock(startTime = MORNING_AFTER) {
+function createTestClock(startTime = MORNING_AFTER) {
   let nowMs = Date.parse(startTime);
   return {
     now: () => nowMs,

@@ -18,7 +18,7 @@ import {
   type NhlGame,
   type NhlScheduleWeek,
 } from './nhl-schedule-schemas.ts';
-import { getStandingsDate, mapNhlStandings } from './nhl-standings.ts';
+import { mapNhlStandings } from './nhl-standings.ts';
 
 export class NhlFeed implements LeagueFeed {
   readonly leagueId = 'nhl';
@@ -57,10 +57,10 @@ export class NhlFeed implements LeagueFeed {
 
   async getStandings(
     asOfDate: string,
-    seasonGames: FeedGame[],
+    _seasonGames: FeedGame[],
     signal: AbortSignal,
   ): Promise<FeedStanding[]> {
-    const path = `/standings/${getStandingsDate(asOfDate, seasonGames)}`;
+    const path = `/standings/${asOfDate}`;
     const response = await this.client.fetchRequired(path, standingsSchema, signal);
     return mapNhlStandings(response, getSeasonOfDay(asOfDate));
   }
