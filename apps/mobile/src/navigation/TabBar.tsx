@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../i18n/useMessages';
 import { usePalette } from '../theme/ThemeProvider';
-import { AppText } from '../ui/AppText';
+import { FixedWidthText } from '../ui/FixedWidthText';
 import { ChamferedSurface } from '../ui/ChamferedSurface';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -40,15 +40,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               style={styles.tab}
             >
               <Icon name={icon} size={22} color={color} />
-              <AppText
-                variant="label"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.label}
-              >
+              <FixedWidthText variant="label" color={color} style={styles.label}>
                 {label}
-              </AppText>
+              </FixedWidthText>
             </Touchable>
           );
         })}

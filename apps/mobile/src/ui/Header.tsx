@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../i18n/useMessages';
-import { AppText } from './AppText';
+import { FixedWidthText } from './FixedWidthText';
 import { GlowRule } from './GlowRule';
 import { IconButton } from './IconButton';
 
@@ -18,16 +18,9 @@ export function Header({ title, left, right }: Props): ReactNode {
     <View>
       <View style={styles.row}>
         <View style={styles.slot}>{left}</View>
-        <AppText
-          role="heading"
-          variant="title"
-          isCentered
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.title}
-        >
+        <FixedWidthText role="heading" variant="title" isCentered style={styles.title}>
           {title}
-        </AppText>
+        </FixedWidthText>
         <View style={styles.slot}>{right}</View>
       </View>
       <GlowRule />

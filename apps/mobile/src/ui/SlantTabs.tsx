@@ -2,7 +2,7 @@ import { skew, spacing } from '@freshice/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/ThemeProvider';
-import { AppText } from './AppText';
+import { FixedWidthText } from './FixedWidthText';
 import { Touchable } from './Touchable';
 
 interface Props<Value extends string> {
@@ -43,17 +43,15 @@ export function SlantTabs<Value extends string>({
             <View
               style={[styles.shape, { borderColor: palette.accent }, isSelected && selectedStyle]}
             />
-            <AppText
+            <FixedWidthText
               variant="button"
               color={isSelected ? 'onAccent' : 'accent'}
               isSlanted
               isCentered
-              numberOfLines={1}
-              adjustsFontSizeToFit
               style={styles.label}
             >
               {option.label}
-            </AppText>
+            </FixedWidthText>
           </Touchable>
         );
       })}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
+import { FixedWidthText } from './FixedWidthText';
 
 export function StatTiles({ stats }: { stats: { label: string; value: number }[] }): ReactNode {
   const palette = usePalette();
@@ -12,9 +13,9 @@ export function StatTiles({ stats }: { stats: { label: string; value: number }[]
     <View style={styles.row}>
       {stats.map(({ label, value }) => (
         <View key={label} accessible aria-label={`${label} ${value}`} style={[styles.tile, colors]}>
-          <AppText variant="label" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+          <FixedWidthText variant="label" color="textSecondary">
             {label}
-          </AppText>
+          </FixedWidthText>
           <AppText variant="largeValue">{value}</AppText>
         </View>
       ))}

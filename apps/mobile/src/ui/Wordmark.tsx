@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../i18n/useMessages';
 import { AppText } from './AppText';
+import { FixedWidthText } from './FixedWidthText';
 import { GlowRule } from './GlowRule';
 import { Logo } from './Logo';
 
@@ -11,9 +12,9 @@ export function Wordmark({ caption }: { caption: string }): ReactNode {
   return (
     <View style={styles.wordmark}>
       <Logo width={104} />
-      <AppText role="heading" variant="hero" numberOfLines={1} adjustsFontSizeToFit>
+      <FixedWidthText role="heading" variant="hero">
         {useMessages().common.appName}
-      </AppText>
+      </FixedWidthText>
       <GlowRule />
       <AppText variant="lead" isCentered>
         {caption}

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as matchFrameModule from '../../src/features/matchup/MatchFrame';
 import { advanceTime, openGame, pressButton, pressControl } from '../support/actions';
@@ -30,6 +30,16 @@ describe('rows', () => {
 
     expect(screen.getByText('Finished')).toBeOnTheScreen();
     expect(screen.queryByText('Recap available')).toBeNull();
+  });
+
+  it('opens one player after a double tap on "Recap available"', async () => {
+    await renderApp();
+    const recapButton = screen.getByRole('button', { name: /^Recap available/ });
+
+    await fireEvent.press(recapButton);
+    await fireEvent.press(recapButton);
+
+    expect(screen.getAllByTestId('video-player', { includeHiddenElements: true })).toHaveLength(1);
   });
 
   it("uses the device's 12-hour clock in English", async () => {

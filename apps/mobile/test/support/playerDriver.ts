@@ -5,7 +5,7 @@ import { advanceTime } from './actions';
 import { WEB_VIEW_TEST_ID } from './webViewMock';
 
 /** The duration that the page reports unless a test passes another. */
-export const REPORTED_DURATION_SEC = 300;
+const REPORTED_DURATION_SEC = 300;
 
 export function queryWebView() {
   return screen.queryByTestId(WEB_VIEW_TEST_ID, { includeHiddenElements: true });

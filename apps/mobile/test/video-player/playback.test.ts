@@ -1,5 +1,5 @@
 import { darkPalette } from '@freshice/design-tokens';
-import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, pressButton, setAppState } from '../support/actions';
 import {
   getWebView,
@@ -88,6 +88,16 @@ describe('the controls', () => {
       { type: 'pause' },
       { type: 'play' },
     ]);
+  });
+
+  it('include a tap on the paused view, which resumes', async () => {
+    await openVideo();
+    await startPlayback();
+    await pressButton('Pause');
+
+    await fireEvent.press(screen.getByText('Paused'));
+
+    expect(listPageCommands()).toEqual([{ type: 'pause' }, { type: 'play' }]);
   });
 
   it('show the elapsed time and no other number', async () => {

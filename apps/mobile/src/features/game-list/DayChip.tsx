@@ -6,6 +6,7 @@ import { usePalette } from '../../theme/ThemeProvider';
 import { parseDay } from '../../time/days';
 import { useDateFormatter } from '../../time/useDateFormatter';
 import { AppText } from '../../ui/AppText';
+import { FixedWidthText } from '../../ui/FixedWidthText';
 import { Touchable } from '../../ui/Touchable';
 
 interface Props {
@@ -35,9 +36,9 @@ export function DayChip({ day, isSelected, isToday, onPress }: Props): ReactNode
       onPress={onPress}
       style={styles.chip}
     >
-      <AppText variant="label" color="textSecondary" style={styles.weekday}>
+      <FixedWidthText variant="label" color="textSecondary" style={styles.weekday}>
         {isToday ? today : formatDay(day, 'weekday')}
-      </AppText>
+      </FixedWidthText>
       <View style={[styles.circle, circleColors]}>
         <AppText variant="rowTitle" color={isSelected ? 'onDarkFill' : 'text'}>
           {parseDay(day).getDate()}

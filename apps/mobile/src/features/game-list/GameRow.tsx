@@ -1,3 +1,4 @@
+import type { CoveredVideo } from '@freshice/api-contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -48,6 +49,14 @@ export const GameRow = memo(function GameRow({ game, teams, isOffline }: Props):
     navigation.navigate('Game', { game: { leagueId: game.leagueId, id: game.id } });
   }
 
+  /** The game page goes beneath the player, so that closing the player lands on it. */
+  function playRecap(video: CoveredVideo): void {
+    // After a double tap, a second player would play unseen beneath the first and reveal the game.
+    if (!navigation.isFocused()) return;
+    openGame();
+    playVideo(video);
+  }
+
   return (
     <View>
       <Touchable aria-label={rowLabel} onPress={openGame}>
@@ -76,11 +85,7 @@ export const GameRow = memo(function GameRow({ game, teams, isOffline }: Props):
           icon={isOffline ? 'cloud-off-outline' : 'play'}
           color={isOffline ? 'muted' : frameColor}
           isDisabled={isOffline}
-          onPress={() => {
-            // The game page goes beneath the player, so that closing the player lands on it.
-            openGame();
-            playVideo(recap);
-          }}
+          onPress={() => playRecap(recap)}
         />
       )}
     </View>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../i18n/useMessages';
 import { usePalette } from '../../theme/ThemeProvider';
-import { AppText } from '../../ui/AppText';
+import { FixedWidthText } from '../../ui/FixedWidthText';
 import { Icon } from '../../ui/Icon';
 import { usePanelStyle } from '../../ui/Panel';
 
@@ -23,9 +23,9 @@ export function ScoreCover(): ReactNode {
         ))}
         <Icon name="eye-off-outline" color="text" size={26} />
       </View>
-      <AppText variant="label" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+      <FixedWidthText variant="label" color="textSecondary">
         {messages.game.covered}
-      </AppText>
+      </FixedWidthText>
     </>
   );
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/useMessages';
 import { usePalette } from '../../theme/ThemeProvider';
 import { AppText } from '../../ui/AppText';
+import { FixedWidthText } from '../../ui/FixedWidthText';
 import type { ResultState } from '../reveal/useGameResult';
+import { CENTER_COLUMN_WIDTH } from './MatchFrame';
 import { type Matchup, orderScore } from './matchup';
 
 interface Props {
@@ -23,17 +25,21 @@ export function FinalScore({
 
   if (result) {
     return (
-      <AppText variant={variant} numberOfLines={1} adjustsFontSizeToFit>
+      <FixedWidthText variant={variant}>
         {orderScore(result.game, matchup).join(' – ')}
-      </AppText>
+      </FixedWidthText>
     );
   }
   if (status === 'failed') {
     return (
-      <AppText variant="caption" color="warning" isCentered>
+      <AppText variant="caption" color="warning" isCentered style={styles.error}>
         {messages.games.scoreUnavailable}
       </AppText>
     );
   }
   return <ActivityIndicator color={palette.muted} />;
 }
+
+const styles = StyleSheet.create({
+  error: { maxWidth: CENTER_COLUMN_WIDTH },
+});

@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../i18n/useMessages';
 import { usePalette } from '../../theme/ThemeProvider';
 import { AppText } from '../../ui/AppText';
+import { FixedWidthText } from '../../ui/FixedWidthText';
 import { Badge } from '../../ui/Badge';
 import { Jersey } from './Jersey';
 import type { Matchup } from './matchup';
 
 export const FRAME_STROKE_WIDTH = 1.5;
+export const CENTER_COLUMN_WIDTH = 100;
 const CORNER_HEIGHT = 11;
 
 interface Props {
@@ -65,20 +67,12 @@ export function MatchFrame({
 }
 
 function TeamColumn({ team, jerseyWidth }: { team: Team; jerseyWidth: number }): ReactNode {
-  // One line per word at most, so that a long single word shrinks instead of breaking.
-  const wordCount = team.shortName.split(' ').length;
   return (
     <View style={styles.teamColumn}>
       <Jersey team={team} width={jerseyWidth} />
-      <AppText
-        variant="teamName"
-        isSlanted
-        isCentered
-        numberOfLines={wordCount}
-        adjustsFontSizeToFit
-      >
+      <FixedWidthText variant="teamName" isSlanted isCentered>
         {team.shortName}
-      </AppText>
+      </FixedWidthText>
     </View>
   );
 }
@@ -98,10 +92,9 @@ const styles = StyleSheet.create({
   bodyAboveButton: { paddingBottom: 22 },
   background: { position: 'absolute', top: -CORNER_HEIGHT, bottom: 0, left: 0, right: 0 },
   teams: { flexDirection: 'row' },
-  teamColumn: { flex: 4, alignItems: 'center', gap: 6 },
+  teamColumn: { flex: 1, alignItems: 'center', gap: 6 },
   centerColumn: {
-    flex: 3,
-    minWidth: 100,
+    minWidth: CENTER_COLUMN_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

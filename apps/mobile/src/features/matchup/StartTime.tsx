@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../time/useDateFormatter';
 import { AppText } from '../../ui/AppText';
+import { FixedWidthText } from '../../ui/FixedWidthText';
 
 export function StartTime({ game }: { game: CoveredGame }): ReactNode {
   const [digits, dayPeriod] = useDateFormatter().formatTime(game.startUtc).split(' ');
@@ -11,13 +12,7 @@ export function StartTime({ game }: { game: CoveredGame }): ReactNode {
   const color = isPostponed ? 'muted' : 'text';
 
   return (
-    <AppText
-      variant="time"
-      color={color}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      style={isPostponed && styles.postponed}
-    >
+    <FixedWidthText variant="time" color={color} style={isPostponed && styles.postponed}>
       {digits}
       {dayPeriod !== undefined && (
         <AppText variant="badge" color={color} style={styles.dayPeriod}>
@@ -25,7 +20,7 @@ export function StartTime({ game }: { game: CoveredGame }): ReactNode {
           {dayPeriod}
         </AppText>
       )}
-    </AppText>
+    </FixedWidthText>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n/useMessages';
 import { AppText } from '../../ui/AppText';
+import { FixedWidthText } from '../../ui/FixedWidthText';
 import { IconButton } from '../../ui/IconButton';
 import { canSeek, getElapsedSec } from './playerState';
 import type { Player } from './usePlayer';
@@ -41,16 +42,9 @@ export function PlayerControls({ player }: { player: Player }): ReactNode {
         onPress={() => player.seekBy(SEEK_STEP_SEC)}
       />
       {state.isInAdvertisementBreak ? (
-        <AppText
-          variant="badge"
-          color="gold"
-          isCentered
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.readout}
-        >
+        <FixedWidthText variant="badge" color="gold" isCentered style={styles.readout}>
           {messages.advertisement}
-        </AppText>
+        </FixedWidthText>
       ) : (
         <AppText
           aria-label={messages.elapsed(elapsedTime)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { GameResult } from '../../../api/gameResult';
 import { useMessages } from '../../../i18n/useMessages';
 import { AppText } from '../../../ui/AppText';
+import { FixedWidthText } from '../../../ui/FixedWidthText';
 import { Icon } from '../../../ui/Icon';
 import { usePanelStyle } from '../../../ui/Panel';
 import { Section } from '../../../ui/Section';
@@ -41,15 +42,9 @@ export function ThreeStars({ result }: { result: GameResult }): ReactNode {
               </AppText>
             </View>
             <Jersey team={getTeam(result.teams, line.teamId)} width={56} />
-            <AppText
-              variant="rowTitle"
-              isCentered
-              numberOfLines={2}
-              adjustsFontSizeToFit
-              style={styles.name}
-            >
+            <FixedWidthText variant="rowTitle" isCentered style={styles.name}>
               {abbreviateName(line.name)}
-            </AppText>
+            </FixedWidthText>
           </Touchable>
         ))}
       </View>
