@@ -1,7 +1,7 @@
 import { parseConfig, runMain } from '@freshice/server';
 import { startDevelopmentServer } from './server/start-development-server.ts';
 import { ensureDatabase } from './support/databases.ts';
-import { spawnExpo } from './support/spawn-expo.ts';
+import { spawnExpo } from './support/expo-cli.ts';
 
 await runMain(async () => {
   const config = parseConfig({

@@ -35,10 +35,14 @@ function getStartUtc(leagueId: LeagueId, gameDay: string, startHour: number): st
 }
 
 /** Returns the games of one day as they end. The same arguments always give the same games. */
-export function generateFinalGames(leagueId: LeagueId, gameDay: string): FeedGame[] {
+export function generateFinalGames(
+  leagueId: LeagueId,
+  gameDay: string,
+  fixedGameCount?: number,
+): FeedGame[] {
   const random = new Random(`${leagueId}/${gameDay}`);
   const { gameCounts, startHours } = DAY_FORMATS[leagueId];
-  const gameCount = random.pickItem(gameCounts);
+  const gameCount = fixedGameCount ?? random.pickItem(gameCounts);
   const teams = random.shuffleItems(listLeagueTeams(leagueId));
 
   return teams.slice(0, gameCount).flatMap((homeTeam, gameIndex): FeedGame | [] => {

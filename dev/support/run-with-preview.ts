@@ -1,22 +1,15 @@
 import { parseConfig } from '@freshice/server';
-import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import type { Browser, Page } from 'playwright-core';
 import { startDevelopmentServer } from '../server/start-development-server.ts';
 import { runWithTemporaryDatabase } from './databases.ts';
 import { launchChromium } from './launch-chromium.ts';
-import { spawnExpo } from './spawn-expo.ts';
+import { runExpo } from './expo-cli.ts';
 
 /** A fixed date gives the same stand-in games on every run. */
 const PREVIEW_TIME_MS = Date.parse('2026-10-17T11:12:00Z');
 
 const previewDirectory = fileURLToPath(new URL('../output/preview', import.meta.url));
-
-async function exportPreview(): Promise<void> {
-  const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', previewDirectory]);
-  await once(expo, 'exit');
-  if (expo.exitCode !== 0) throw new Error(`expo export exited with code ${expo.exitCode}`);
-}
 
 /** Shifts only `Date.now`. Playwright's clock replaces `Date` with a function that `TZDate` cannot extend. */
 export async function setPreviewTime(page: Page): Promise<void> {
@@ -31,7 +24,7 @@ export async function runWithPreview(
   action: (browser: Browser, baseUrl: string) => Promise<void>,
 ): Promise<void> {
   await runWithTemporaryDatabase(async (databaseUrl) => {
-    await exportPreview();
+    await runExpo(['export', '--platform', 'web', '--output-dir', previewDirectory]);
     const config = parseConfig({
       DATABASE_URL: databaseUrl,
       HOST: '127.0.0.1',

@@ -1,4 +1,5 @@
 import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { createRequire } from 'node:module';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -13,4 +14,11 @@ export function spawnExpo(
     env: { ...process.env, ...environment },
     stdio: 'inherit',
   });
+}
+
+export async function runExpo(expoArguments: string[]): Promise<void> {
+  const expo = spawnExpo(expoArguments);
+  await once(expo, 'exit');
+  if (expo.exitCode !== 0)
+    throw new Error(`expo ${expoArguments[0]} exited with code ${expo.exitCode}`);
 }
