@@ -10,6 +10,8 @@ import { VideoPlayer } from './VideoPlayer';
 export const videoPlayerScreenOptions: NativeStackNavigationOptions = {
   presentation: 'fullScreenModal',
   orientation: 'landscape',
+  // On iOS a modal controls the status bar itself, and ignores the `StatusBar` component.
+  statusBarHidden: true,
   autoHideHomeIndicator: true,
   navigationBarHidden: true,
   contentStyle: { backgroundColor: darkPalette.surface },
