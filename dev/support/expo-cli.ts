@@ -11,7 +11,8 @@ export function spawnExpo(
 ): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...expoArguments], {
     cwd: new URL('..', import.meta.url),
-    env: { ...process.env, ...environment },
+    // Nothing in development needs Expo's servers.
+    env: { EXPO_OFFLINE: '1', ...process.env, ...environment },
     stdio: 'inherit',
   });
 }
