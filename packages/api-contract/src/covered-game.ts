@@ -18,6 +18,13 @@ export const teamSchema = z.object({
 });
 export type Team = z.infer<typeof teamSchema>;
 
+/** Returns a team of a response. Its `teams` include every team that it refers to. */
+export function getTeam(teams: Team[], teamId: string): Team {
+  const team = teams.find(({ id }) => id === teamId);
+  if (!team) throw new Error(`teams has no entry with id "${teamId}"`);
+  return team;
+}
+
 export const videoSchema = z.object({
   id: z.string(),
   gameId: z.string(),

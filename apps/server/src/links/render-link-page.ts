@@ -1,8 +1,9 @@
 import {
   APP_SCHEME,
   buildGameLinkPath,
-  LEAGUES,
   type CoveredGameResponse,
+  getTeam,
+  LEAGUES,
   type Team,
 } from '@freshice/api-contract';
 import { format } from 'date-fns/format';
@@ -55,12 +56,6 @@ export function renderErrorPage(heading: string, explanation: string): string {
     <a class="button" href="${APP_SCHEME}://">Open Fresh Ice</a>
   `;
   return renderDocument(html`<title>${heading} | Fresh Ice</title>`, content);
-}
-
-function getTeam(teams: Team[], teamId: string): Team {
-  const team = teams.find(({ id }) => id === teamId);
-  if (!team) throw new Error(`teams has no entry with id ${teamId}`);
-  return team;
 }
 
 function renderTeam(team: Team, side: 'Home' | 'Away'): Html {

@@ -1,4 +1,4 @@
-import type { CoveredGame, Team } from '@freshice/api-contract';
+import { type CoveredGame, getTeam, type Team } from '@freshice/api-contract';
 import type { FinalGame } from '../../api/gameResult';
 import type { Messages } from '../../i18n/en';
 import { useSetting } from '../settings/useSettings';
@@ -15,12 +15,6 @@ export interface Matchup {
 export interface Score {
   homeScore: number;
   awayScore: number;
-}
-
-export function getTeam(teams: Team[], teamId: string): Team {
-  const team = teams.find(({ id }) => id === teamId);
-  if (!team) throw new Error(`The response's teams do not include teamId "${teamId}"`);
-  return team;
 }
 
 export function useMatchup(game: CoveredGame, teams: Team[]): Matchup {

@@ -1,3 +1,4 @@
+import { getTeam } from '@freshice/api-contract';
 import { type ReactNode, useEffect } from 'react';
 import { useMessages } from '../../i18n/useMessages';
 import type { RootScreenProps } from '../../navigation/types';
@@ -8,7 +9,6 @@ import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import { StatTiles } from '../../ui/StatTiles';
 import { Jersey } from '../matchup/Jersey';
-import { getTeam } from '../matchup/matchup';
 import { useGameResult } from '../reveal/useGameResult';
 import { listScoringStats } from './listScoringStats';
 

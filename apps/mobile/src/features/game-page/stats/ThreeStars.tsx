@@ -1,3 +1,4 @@
+import { getTeam } from '@freshice/api-contract';
 import { spacing } from '@freshice/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,6 @@ import { usePanelStyle } from '../../../ui/Panel';
 import { Section } from '../../../ui/Section';
 import { Touchable } from '../../../ui/Touchable';
 import { Jersey } from '../../matchup/Jersey';
-import { getTeam } from '../../matchup/matchup';
 import { useOpenPlayerCard } from '../../player-card/useOpenPlayerCard';
 import { abbreviateName } from '../abbreviateName';
 

@@ -1,6 +1,6 @@
-import type { GameEvent, Team, Video } from '@freshice/api-contract';
+import { type GameEvent, getTeam, type Team, type Video } from '@freshice/api-contract';
 import type { FinalGame, GameResult } from '../../../api/gameResult';
-import { getTeam, type Score } from '../../matchup/matchup';
+import type { Score } from '../../matchup/matchup';
 import { abbreviateName } from '../abbreviateName';
 
 export const REGULATION_PERIOD_COUNT = 3;
