@@ -1,4 +1,4 @@
-import { type LeagueId, LEAGUES, type Video } from '@freshice/api-contract';
+import { type LeagueId, listCoveredVideoKinds, shiftDay, type Video } from '@freshice/api-contract';
 import {
   type Clock,
   computeStandings,
@@ -9,7 +9,6 @@ import {
   getLeagueDay,
   type LeagueFeed,
   listLeagueTeams,
-  shiftDay,
 } from '@freshice/server';
 import { generateBroadcasts } from './generate-broadcasts.ts';
 import { generateDetails } from './generate-details.ts';
@@ -92,9 +91,6 @@ export class StandInFeed implements LeagueFeed {
 
   private listVideos(game: FeedGame): Video[] {
     if (!this.hasPublishedVideos(game)) return [];
-    const recap = buildStandInVideo(game.id, 'recap');
-    return LEAGUES[this.leagueId].hasCondensed
-      ? [recap, buildStandInVideo(game.id, 'condensed')]
-      : [recap];
+    return listCoveredVideoKinds(this.leagueId).map((kind) => buildStandInVideo(game.id, kind));
   }
 }

@@ -1,4 +1,3 @@
-export { AppModule, type AppOptions } from './app.module.ts';
 export { createApplication, startServer } from './application.ts';
 export type { Clock } from './clock.ts';
 export { parseConfig, type ServerConfig } from './config/server-config.ts';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { leagueIdSchema } from './leagues.ts';
+import { type LeagueId, leagueIdSchema, LEAGUES } from './leagues.ts';
 
 /** Game ids are opaque and case-sensitive. They are unique only within a league. */
 export const gameIdSchema = z
@@ -42,6 +42,10 @@ export const coveredVideoSchema = videoSchema.extend({
   eventId: z.null(),
 });
 export type CoveredVideo = z.infer<typeof coveredVideoSchema>;
+
+export function listCoveredVideoKinds(leagueId: LeagueId): CoveredVideo['kind'][] {
+  return LEAGUES[leagueId].hasCondensed ? ['recap', 'condensed'] : ['recap'];
+}
 
 export const TV_REGIONS = ['FI', 'US', 'CA'] as const;
 export type TvRegion = (typeof TV_REGIONS)[number];

@@ -1,4 +1,5 @@
 export * from './covered-game.ts';
+export * from './days.ts';
 export * from './game-result.ts';
 export * from './infractions.ts';
 export * from './leagues.ts';

@@ -1,10 +1,10 @@
+import { getDayInZone, parseDay } from '@freshice/api-contract';
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { useCalendars } from 'expo-localization';
 import { useSetting } from '../features/settings/useSettings';
 import type { Messages } from '../i18n/en';
 import { LANGUAGES } from '../i18n/languages';
-import { getDayInZone, parseDay } from './days';
 import { useTimeZone } from './useTimeZone';
 
 type DateStyle = keyof Messages['datePatterns'];

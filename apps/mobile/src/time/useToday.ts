@@ -1,6 +1,6 @@
+import { getDayInZone } from '@freshice/api-contract';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { getDayInZone } from './days';
 import { useTimeZone } from './useTimeZone';
 
 const CLOCK_INTERVAL_MS = 60_000;

@@ -1,9 +1,9 @@
+import { getDayInZone } from '@freshice/api-contract';
 import { spacing } from '@freshice/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../i18n/useMessages';
 import { usePalette } from '../theme/ThemeProvider';
-import { getDayInZone } from '../time/days';
 import { useDateFormatter } from '../time/useDateFormatter';
 import { useTimeZone } from '../time/useTimeZone';
 import { useToday } from '../time/useToday';

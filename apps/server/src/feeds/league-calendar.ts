@@ -1,17 +1,9 @@
-import { tz } from '@date-fns/tz';
-import { LEAGUES, type LeagueId } from '@freshice/api-contract';
-import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
+import { getDayInZone, type LeagueId, LEAGUES } from '@freshice/api-contract';
 import type { DayRange } from './league-feed.ts';
 
 /** Returns the date of `instant` in the league's time zone, as YYYY-MM-DD. */
 export function getLeagueDay(leagueId: LeagueId, instant: Date | string): string {
-  return formatISO(instant, { representation: 'date', in: tz(LEAGUES[leagueId].timeZone) });
-}
-
-export function shiftDay(day: string, dayCount: number): string {
-  const shiftedDate = addDays(`${day}T00:00:00Z`, dayCount, { in: tz('UTC') });
-  return formatISO(shiftedDate, { representation: 'date' });
+  return getDayInZone(instant, LEAGUES[leagueId].timeZone);
 }
 
 /** Returns the start year of the season that contains `day`. */

@@ -1,14 +1,15 @@
 import {
-  gameDetailsResponseSchema,
   type CoveredGameResponse,
   type GameDayResponse,
   type GameDetailsResponse,
+  gameDetailsResponseSchema,
   type LeagueId,
+  shiftDay,
 } from '@freshice/api-contract';
 import { Injectable, NotFoundException } from '@nestjs/common';
 import { Clock } from '../clock.ts';
 import type { GameEntity } from '../database/entities/game.entity.ts';
-import { getLeagueDay, shiftDay } from '../feeds/league-calendar.ts';
+import { getLeagueDay } from '../feeds/league-calendar.ts';
 import { CoveredGamesRepository } from './covered-games.repository.ts';
 import { GameResultsRepository, type ResultParts } from './game-results.repository.ts';
 import { mapCoveredGame, mapTeam } from './map-covered-game.ts';

@@ -1,7 +1,7 @@
-import type { LeagueId } from '@freshice/api-contract';
+import { type LeagueId, shiftDay } from '@freshice/api-contract';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock.ts';
-import { getLeagueDay, getSeasonOfDay, shiftDay } from '../feeds/league-calendar.ts';
+import { getLeagueDay, getSeasonOfDay } from '../feeds/league-calendar.ts';
 import type { LeagueFeed } from '../feeds/league-feed.ts';
 import { DetailsSyncService } from './details/details-sync.service.ts';
 import { LeagueLock } from './league-lock.ts';

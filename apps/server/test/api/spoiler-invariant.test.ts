@@ -1,7 +1,6 @@
-import { INFRACTIONS, LEAGUE_IDS } from '@freshice/api-contract';
+import { INFRACTIONS, LEAGUE_IDS, shiftDay } from '@freshice/api-contract';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { shiftDay } from '../../src/index.ts';
 import {
   buildBroadcast,
   buildEvent,

@@ -1,10 +1,6 @@
+import { shiftDay } from '@freshice/api-contract';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import {
-  getLeagueDay,
-  getSeasonOfDay,
-  getSeasonRange,
-  shiftDay,
-} from '../../src/feeds/league-calendar.ts';
+import { getLeagueDay, getSeasonOfDay, getSeasonRange } from '../../src/feeds/league-calendar.ts';
 
 describe.each(['UTC', 'America/Santiago', 'Pacific/Kiritimati'])('process time zone %s', (zone) => {
   beforeEach(() => {

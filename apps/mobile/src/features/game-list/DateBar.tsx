@@ -1,8 +1,8 @@
+import { shiftDay } from '@freshice/api-contract';
 import { sizes, spacing } from '@freshice/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMessages } from '../../i18n/useMessages';
-import { shiftDay } from '../../time/days';
 import { useDateFormatter } from '../../time/useDateFormatter';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';

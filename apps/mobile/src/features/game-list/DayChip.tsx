@@ -1,9 +1,9 @@
+import { parseDay } from '@freshice/api-contract';
 import { sizes, spacing } from '@freshice/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../i18n/useMessages';
 import { usePalette } from '../../theme/ThemeProvider';
-import { parseDay } from '../../time/days';
 import { useDateFormatter } from '../../time/useDateFormatter';
 import { AppText } from '../../ui/AppText';
 import { FixedWidthText } from '../../ui/FixedWidthText';

@@ -1,4 +1,4 @@
-import type { LeagueId } from '@freshice/api-contract';
+import { type LeagueId, shiftDay } from '@freshice/api-contract';
 import { durationsMs } from '@freshice/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,6 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useRefresh } from '../../api/useRefresh';
 import { useMessages } from '../../i18n/useMessages';
-import { shiftDay } from '../../time/days';
 import { useToday } from '../../time/useToday';
 import { LoadError } from '../../ui/LoadError';
 import { OfflineBanner } from '../../ui/OfflineBanner';

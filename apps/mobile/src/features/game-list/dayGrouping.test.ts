@@ -1,7 +1,6 @@
-import { LEAGUE_IDS, LEAGUES } from '@freshice/api-contract';
+import { LEAGUE_IDS, LEAGUES, shiftDay } from '@freshice/api-contract';
 import * as fc from 'fast-check';
 import { buildGame } from '../../../test/support/builders';
-import { shiftDay } from '../../time/days';
 import { getLatestListDay, getLeagueDays, selectGames } from './dayGrouping';
 
 const HOUR_MS = 3_600_000;

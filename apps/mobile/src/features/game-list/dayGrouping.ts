@@ -1,11 +1,13 @@
 import {
   type CoveredGame,
   type GameDayResponse,
+  getDayInZone,
+  getDayStartMs,
   type LeagueId,
   LEAGUES,
+  shiftDay,
   type Team,
 } from '@freshice/api-contract';
-import { getDayInZone, getDayStartMs, shiftDay } from '../../time/days';
 import type { Settings } from '../settings/settingsStore';
 
 // A "league day" is a game's `gameDay`, the unit of the API. A "list day" is the day on the date bar.

@@ -1,8 +1,7 @@
-import type { LeagueId } from '@freshice/api-contract';
+import { type LeagueId, shiftDay } from '@freshice/api-contract';
 import { noop } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAppRuntime } from '../../bootstrap/appRuntime';
-import { shiftDay } from '../../time/days';
 import { useSetting } from '../settings/useSettings';
 import { getLeagueDays } from './dayGrouping';
 import { useDayGrouping } from './useDayGrouping';

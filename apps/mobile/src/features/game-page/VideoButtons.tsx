@@ -1,4 +1,4 @@
-import { type CoveredGame, type CoveredVideo, LEAGUES } from '@freshice/api-contract';
+import { type CoveredGame, listCoveredVideoKinds } from '@freshice/api-contract';
 import { spacing } from '@freshice/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,13 +18,10 @@ interface Props {
 export function VideoButtons({ game, matchup, isOffline }: Props): ReactNode {
   const messages = useMessages();
   const playVideo = usePlayGameVideo(game, matchup);
-  const kinds: CoveredVideo['kind'][] = LEAGUES[game.leagueId].hasCondensed
-    ? ['recap', 'condensed']
-    : ['recap'];
 
   return (
     <View style={styles.row}>
-      {kinds.map((kind) => {
+      {listCoveredVideoKinds(game.leagueId).map((kind) => {
         const video = findVideo(game, kind);
         if (!video)
           return (

@@ -47,10 +47,7 @@ export function RevealFlash({ isCovered, announcement }: Props): ReactNode {
   }, [announcement, flashOpacity, isCovered, isFocused, isMotionReduced]);
 
   return (
-    <Animated.View
-      testID="reveal-flash"
-      style={[styles.flash, { backgroundColor: palette.accentGlow }, flashStyle]}
-    />
+    <Animated.View style={[styles.flash, { backgroundColor: palette.accentGlow }, flashStyle]} />
   );
 }
 

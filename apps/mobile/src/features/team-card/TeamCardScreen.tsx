@@ -1,4 +1,4 @@
-import { LEAGUES } from '@freshice/api-contract';
+import { LEAGUES, shiftDay } from '@freshice/api-contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useAppRuntime } from '../../bootstrap/appRuntime';
@@ -6,7 +6,6 @@ import { useMessages } from '../../i18n/useMessages';
 import type { RootScreenProps } from '../../navigation/types';
 import { getTeamAccent } from '../../theme/teamColors';
 import { usePalette } from '../../theme/ThemeProvider';
-import { shiftDay } from '../../time/days';
 import { LoadError } from '../../ui/LoadError';
 import { Sheet } from '../../ui/Sheet';
 import { Skeleton } from '../../ui/Skeleton';

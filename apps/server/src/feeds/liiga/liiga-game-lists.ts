@@ -1,8 +1,8 @@
+import { shiftDay } from '@freshice/api-contract';
 import { Logger } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import type { FeedClient } from '../http/feed-client.ts';
 import { FeedError } from '../http/feed-error.ts';
-import { shiftDay } from '../league-calendar.ts';
 import type { DayRange, FeedGame } from '../league-feed.ts';
 import { buildGameId, getFeedSeason } from './liiga-ids.ts';
 import { gameDaySchema, gameListSchema, type LiigaGame } from './liiga-schedule-schemas.ts';

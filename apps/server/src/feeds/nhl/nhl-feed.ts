@@ -1,5 +1,6 @@
+import { shiftDay } from '@freshice/api-contract';
 import type { FeedClient } from '../http/feed-client.ts';
-import { getSeasonOfDay, shiftDay } from '../league-calendar.ts';
+import { getSeasonOfDay } from '../league-calendar.ts';
 import type {
   DayRange,
   FeedGame,

@@ -1,5 +1,5 @@
+import { shiftDay } from '@freshice/api-contract';
 import { createHash } from 'node:crypto';
-import { shiftDay } from '../../feeds/league-calendar.ts';
 import type { FeedGame } from '../../feeds/league-feed.ts';
 
 export interface FinishedDate {

@@ -1,14 +1,14 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 
 // A "day" is a calendar date written as YYYY-MM-DD. It has no time zone.
 
-export function getDayInZone(instant: string | number, timeZone: string): string {
-  return format(new TZDate(new Date(instant), timeZone), 'yyyy-MM-dd');
+export function getDayInZone(instant: Date | string | number, timeZone: string): string {
+  return formatISO(new TZDate(new Date(instant), timeZone), { representation: 'date' });
 }
 
-/** Returns midnight of `day` in UTC, so that formatting it does not depend on the device zone. */
+/** Returns midnight of `day` in UTC, so that formatting it does not depend on the system's zone. */
 export function parseDay(day: string): TZDate {
   return new TZDate(`${day}T00:00:00Z`, 'UTC');
 }
